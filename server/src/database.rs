@@ -1,0 +1,61 @@
+//! Database creation, migrations and the connection pool.
+
+use std::io;
+use std::time::Duration;
+
+use anyhow::{Context, anyhow};
+use secrecy::ExposeSecret;
+use sqlx::migrate::MigrateDatabase;
+use sqlx::postgres::{PgConnectOptions, PgPoolOptions};
+use sqlx::{Connection, PgConnection, PgPool, Postgres};
+use tokio::time::timeout;
+
+use crate::Config;
+
+const STARTUP_TIMEOUT: Duration = Duration::from_secs(5);
+const ACQUIRE_TIMEOUT: Duration = Duration::from_secs(3);
+
+const SQLSTATE_UNKNOWN_DATABASE: &str = "3D000";
+
+/// Creates the database if it is missing, migrates it and returns a pool.
+pub async fn open_database(config: &Config) -> anyhow::Result<PgPool> {
+    let url = config.database_url.expose_secret();
+    let options: PgConnectOptions = url.parse().context("DATABASE_URL is invalid")?;
+
+    // A pool retries until its timeout and then hides the cause, so start-up connects directly.
+    let mut connection = connect_or_create(url, &options).await.map_err(|error| {
+        let (host, port) = (options.get_host(), options.get_port());
+        anyhow!("cannot connect to PostgreSQL at {host}:{port} (DATABASE_URL): {error}")
+    })?;
+    sqlx::migrate!()
+        .run(&mut connection)
+        .await
+        .context("cannot migrate the database")?;
+    connection.close().await?;
+
+    Ok(PgPoolOptions::new()
+        .max_connections(config.database_pool_size)
+        .acquire_timeout(ACQUIRE_TIMEOUT)
+        .connect_lazy_with(options))
+}
+
+async fn connect_or_create(url: &str, options: &PgConnectOptions) -> sqlx::Result<PgConnection> {
+    match connect_with_timeout(options).await {
+        Err(sqlx::Error::Database(error))
+            if error.code().as_deref() == Some(SQLSTATE_UNKNOWN_DATABASE) =>
+        {
+            // Creation fails when another replica wins the race; the connection then succeeds.
+            let creation = Postgres::create_database(url).await;
+            connect_with_timeout(options)
+                .await
+                .map_err(|error| creation.err().unwrap_or(error))
+        }
+        result => result,
+    }
+}
+
+async fn connect_with_timeout(options: &PgConnectOptions) -> sqlx::Result<PgConnection> {
+    timeout(STARTUP_TIMEOUT, PgConnection::connect_with(options))
+        .await
+        .map_err(io::Error::from)?
+}

@@ -1,0 +1,1 @@
+//! `GET /weather` and `GET /forecast`.
