@@ -1,0 +1,4 @@
+mod fixtures;
+mod image;
+mod limits;
+mod rendering;
