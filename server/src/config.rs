@@ -1,6 +1,7 @@
 //! Settings, read from the environment or the command line.
 
 use std::net::SocketAddr;
+use std::num::NonZeroU32;
 use std::path::PathBuf;
 
 use anyhow::ensure;
@@ -51,6 +52,22 @@ pub struct Config {
     /// Number of reverse proxies that append to X-Forwarded-For. 0 ignores that header.
     #[arg(long, env, default_value_t = 0)]
     pub trusted_proxy_count: usize,
+
+    /// Requests a minute from one client address to /auth/request and /auth/verify.
+    #[arg(long, env, default_value = "30")]
+    pub sign_in_requests_per_minute: NonZeroU32,
+
+    /// Requests a minute from one client address to /me, /rosters and the web version.
+    #[arg(long, env, default_value = "600")]
+    pub roster_requests_per_minute: NonZeroU32,
+
+    /// Open WebSockets in total.
+    #[arg(long, env, default_value_t = 500)]
+    pub max_websockets: usize,
+
+    /// Open WebSockets from one client address.
+    #[arg(long, env, default_value_t = 100)]
+    pub max_websockets_per_client: usize,
 
     /// Least severe level to log: error, warn, info, debug or trace.
     #[arg(long, env, default_value = "info")]

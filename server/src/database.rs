@@ -7,7 +7,7 @@ use anyhow::{Context, anyhow};
 use secrecy::ExposeSecret;
 use sqlx::migrate::MigrateDatabase;
 use sqlx::postgres::{PgConnectOptions, PgPoolOptions};
-use sqlx::{Connection, PgConnection, PgPool, Postgres};
+use sqlx::{Connection, Executor, PgConnection, PgPool, Postgres};
 use tokio::time::timeout;
 
 use crate::Config;
@@ -36,7 +36,26 @@ pub async fn open_database(config: &Config) -> anyhow::Result<PgPool> {
     Ok(PgPoolOptions::new()
         .max_connections(config.database_pool_size)
         .acquire_timeout(ACQUIRE_TIMEOUT)
+        .after_connect(|connection, _| Box::pin(set_session_timeouts(connection)))
+        .after_release(|connection, _| Box::pin(check_responsiveness(connection)))
         .connect_lazy_with(options))
+}
+
+/// Makes PostgreSQL release the locks of a request that was cancelled or lost its connection.
+async fn set_session_timeouts(connection: &mut PgConnection) -> sqlx::Result<()> {
+    let statements =
+        "SET statement_timeout = '5s'; SET idle_in_transaction_session_timeout = '10s'";
+    connection.execute(statements).await?;
+    Ok(())
+}
+
+/// The pool's own check of a released connection has no timeout, so a half-open connection would
+/// occupy its slot indefinitely.
+async fn check_responsiveness(connection: &mut PgConnection) -> sqlx::Result<bool> {
+    timeout(ACQUIRE_TIMEOUT, connection.ping())
+        .await
+        .map_err(io::Error::from)??;
+    Ok(true)
 }
 
 async fn connect_or_create(url: &str, options: &PgConnectOptions) -> sqlx::Result<PgConnection> {

@@ -18,13 +18,19 @@ pub type ApiResult<T> = Result<T, ApiError>;
 pub struct ApiError {
     #[serde(skip)]
     status: StatusCode,
-    #[serde(skip)]
-    retry_after: Option<Duration>,
     /// Stable snake_case identifier that clients map to their own wording.
     code: &'static str,
     /// Explanation for developers.
     #[schema(value_type = String)]
     message: Cow<'static, str>,
+    /// The value of the Retry-After header. Present in every 429.
+    #[serde(skip_serializing_if = "Option::is_none")]
+    #[schema(nullable = false)]
+    retry_after_seconds: Option<u64>,
+    /// Tries left for the current sign-in code. Present in `wrong_code`.
+    #[serde(skip_serializing_if = "Option::is_none")]
+    #[schema(nullable = false)]
+    remaining_tries: Option<i32>,
 }
 
 impl ApiError {
@@ -34,14 +40,25 @@ impl ApiError {
         message: impl Into<Cow<'static, str>>,
     ) -> Self {
         Self {
-            status,
-            retry_after: None,
-            code,
             message: message.into(),
+            ..Self::from_static(status, code, "")
         }
     }
 
-    /// A 429 whose Retry-After header is `retry_after`, rounded up to whole seconds.
+    pub const fn from_static(
+        status: StatusCode,
+        code: &'static str,
+        message: &'static str,
+    ) -> Self {
+        Self {
+            status,
+            code,
+            message: Cow::Borrowed(message),
+            retry_after_seconds: None,
+            remaining_tries: None,
+        }
+    }
+
     pub fn too_many_requests(
         code: &'static str,
         message: &'static str,
@@ -60,19 +77,30 @@ impl ApiError {
         )
     }
 
+    /// Sets the Retry-After header to `retry_after`, rounded up to whole seconds.
     pub fn with_retry_after(mut self, retry_after: Duration) -> Self {
-        self.retry_after = Some(retry_after);
+        self.retry_after_seconds = Some(retry_after.as_secs_f64().ceil() as u64);
         self
+    }
+
+    pub fn with_remaining_tries(mut self, remaining_tries: i32) -> Self {
+        self.remaining_tries = Some(remaining_tries);
+        self
+    }
+
+    pub fn retry_after_seconds(&self) -> Option<u64> {
+        self.retry_after_seconds
     }
 }
 
 impl IntoResponse for ApiError {
     fn into_response(self) -> Response {
-        let retry_after = self.retry_after.map(|duration| {
-            let seconds = duration.as_millis().div_ceil(1000).max(1);
-            [(header::RETRY_AFTER, seconds.to_string())]
-        });
-        (self.status, retry_after, Json(self)).into_response()
+        let retry_after = self
+            .retry_after_seconds
+            .map(|seconds| [(header::RETRY_AFTER, seconds)]);
+        let challenge = (self.status == StatusCode::UNAUTHORIZED)
+            .then_some([(header::WWW_AUTHENTICATE, "Bearer")]);
+        (self.status, retry_after, challenge, Json(self)).into_response()
     }
 }
 
@@ -97,11 +125,15 @@ impl From<sqlx::Error> for ApiError {
 }
 
 fn is_transient(error: &sqlx::Error) -> bool {
-    /// Connection exception, transaction rollback, insufficient resources, operator intervention.
-    const SQLSTATE_CLASSES: [&str; 4] = ["08", "40", "53", "57"];
+    /// Connection exception, invalid transaction state (a read-only standby among others),
+    /// transaction rollback, insufficient resources, operator intervention.
+    const SQLSTATE_CLASSES: [&str; 5] = ["08", "25", "40", "53", "57"];
 
     match error {
-        sqlx::Error::Io(_) | sqlx::Error::Tls(_) | sqlx::Error::PoolTimedOut => true,
+        sqlx::Error::Io(_)
+        | sqlx::Error::Tls(_)
+        | sqlx::Error::Protocol(_)
+        | sqlx::Error::PoolTimedOut => true,
         sqlx::Error::Database(error) => error
             .code()
             .is_some_and(|code| SQLSTATE_CLASSES.iter().any(|class| code.starts_with(class))),

@@ -1,11 +1,11 @@
-//! Fallbacks and middleware that apply to every route.
+//! Logging, CORS, timeouts, body limits and response headers.
 
 use std::time::Duration;
 
 use axum::error_handling::HandleErrorLayer;
 use axum::extract::{DefaultBodyLimit, MatchedPath, Request};
 use axum::http::{Method, StatusCode, header};
-use axum::response::IntoResponse;
+use axum::response::{IntoResponse, Response};
 use axum::{BoxError, Router};
 use tower::ServiceBuilder;
 use tower_http::catch_panic::CatchPanicLayer;
@@ -21,6 +21,22 @@ pub const REQUEST_TIMEOUT: Duration = Duration::from_secs(8);
 /// Fits the largest valid roster. A route overrides it with its own `DefaultBodyLimit`.
 const MAX_BODY_BYTES: usize = 256 * 1024;
 
+pub const NOT_FOUND: ApiError =
+    ApiError::from_static(StatusCode::NOT_FOUND, "not_found", "unknown path");
+
+/// Keeps a response with personal data out of caches and search indexes, and its URL out of
+/// Referer headers.
+pub async fn add_privacy_headers(response: Response) -> impl IntoResponse {
+    let headers = [
+        ("cache-control", "no-store"),
+        ("referrer-policy", "no-referrer"),
+        ("x-content-type-options", "nosniff"),
+        ("x-robots-tag", "noindex"),
+    ];
+    (headers, response)
+}
+
+/// Adds the fallbacks and the middleware that apply to every route.
 pub fn add_middleware(router: Router) -> Router {
     let trace_layer = TraceLayer::new_for_http()
         .make_span_with(build_request_span)
@@ -32,11 +48,7 @@ pub fn add_middleware(router: Router) -> Router {
         CatchPanicLayer::custom(|_| ApiError::internal("handler panicked").into_response());
 
     router
-        .fallback(ApiError::new(
-            StatusCode::NOT_FOUND,
-            "not_found",
-            "unknown route",
-        ))
+        .fallback(NOT_FOUND)
         .method_not_allowed_fallback(ApiError::new(
             StatusCode::METHOD_NOT_ALLOWED,
             "method_not_allowed",
@@ -60,7 +72,7 @@ fn build_request_span(request: &Request) -> Span {
     tracing::error_span!("request", method = %request.method(), route)
 }
 
-fn log_response<B>(response: &axum::http::Response<B>, latency: Duration, _span: &Span) {
+fn log_response<B>(response: &Response<B>, latency: Duration, _span: &Span) {
     let status = response.status().as_u16();
     if response.status().is_server_error() {
         tracing::warn!(status, ?latency);

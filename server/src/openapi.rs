@@ -6,6 +6,7 @@ use axum::http::{StatusCode, header};
 use axum::routing::get;
 use utoipa::OpenApi as _;
 use utoipa::openapi::path::{Operation, ParameterIn};
+use utoipa::openapi::security::{Http, HttpAuthScheme, SecurityScheme};
 use utoipa::openapi::{Content, OpenApi, Ref, RefOr, ResponseBuilder};
 use utoipa_axum::router::OpenApiRouter;
 
@@ -27,6 +28,9 @@ pub fn add_document_route(api: OpenApiRouter) -> anyhow::Result<Router> {
         .merge(api)
         .split_for_parts();
     document.info.license = None;
+    let bearer_scheme = SecurityScheme::Http(Http::new(HttpAuthScheme::Bearer));
+    let components = document.components.get_or_insert_default();
+    components.add_security_scheme("bearer", bearer_scheme);
     list_operations(&mut document).for_each(add_common_error_responses);
 
     let json = Bytes::from(document.to_pretty_json()? + "\n");

@@ -1,18 +1,17 @@
 //! Rate limits per client address, counted in each replica's memory.
 
-use std::net::{IpAddr, Ipv6Addr, SocketAddr};
 use std::num::NonZeroU32;
 use std::sync::Arc;
 use std::time::Duration;
 
-use axum::http::{HeaderMap, Request, StatusCode};
+use axum::http::StatusCode;
 use axum::response::IntoResponse;
 use tower_governor::governor::GovernorConfigBuilder;
-use tower_governor::key_extractor::{KeyExtractor, PeerIpKeyExtractor};
 use tower_governor::{GovernorError, GovernorLayer};
 use utoipa_axum::router::OpenApiRouter;
 
 use crate::Config;
+use crate::client_address::ClientAddressExtractor;
 use crate::error::ApiError;
 use crate::openapi::{add_error_response, list_operations};
 
@@ -28,9 +27,7 @@ pub fn limit_by_client_address<S: Clone + Send + Sync + 'static>(
     let governor_config = GovernorConfigBuilder::default()
         .period(MINUTE / requests_per_minute.get())
         .burst_size(requests_per_minute.get())
-        .key_extractor(ClientAddressExtractor {
-            trusted_proxy_count: config.trusted_proxy_count,
-        })
+        .key_extractor(ClientAddressExtractor::new(config))
         .finish()
         .expect("period and burst size are not zero");
 
@@ -45,11 +42,7 @@ pub fn limit_by_client_address<S: Clone + Send + Sync + 'static>(
     });
 
     for operation in list_operations(router.get_openapi_mut()) {
-        add_error_response(
-            operation,
-            StatusCode::TOO_MANY_REQUESTS,
-            "`rate_limited`. Retry-After holds the delay in seconds.",
-        );
+        add_error_response(operation, StatusCode::TOO_MANY_REQUESTS, "`rate_limited`");
     }
     router.route_layer(
         GovernorLayer::new(governor_config)
@@ -68,46 +61,5 @@ impl From<GovernorError> for ApiError {
             ),
             error => Self::internal(error),
         }
-    }
-}
-
-#[derive(Clone)]
-struct ClientAddressExtractor {
-    trusted_proxy_count: usize,
-}
-
-impl KeyExtractor for ClientAddressExtractor {
-    type Key = IpAddr;
-
-    fn extract<T>(&self, request: &Request<T>) -> Result<IpAddr, GovernorError> {
-        let address = match get_forwarded_address(request.headers(), self.trusted_proxy_count) {
-            Some(address) => address,
-            None => PeerIpKeyExtractor.extract(request)?,
-        };
-        Ok(mask_address(address))
-    }
-}
-
-/// Returns the entry that the outermost trusted proxy appended. The client controls all entries
-/// to its left, which need not even be ASCII.
-fn get_forwarded_address(headers: &HeaderMap, trusted_proxy_count: usize) -> Option<IpAddr> {
-    let index_from_right = trusted_proxy_count.checked_sub(1)?;
-    let entry = headers
-        .get_all("x-forwarded-for")
-        .iter()
-        .flat_map(|value| value.as_bytes().split(|&byte| byte == b','))
-        .nth_back(index_from_right)?;
-    let entry = str::from_utf8(entry).ok()?.trim();
-    entry
-        .parse()
-        .or_else(|_| entry.parse().map(|address: SocketAddr| address.ip()))
-        .ok()
-}
-
-/// Reduces an IPv6 address to its /64 prefix, all of which one subscriber controls.
-fn mask_address(address: IpAddr) -> IpAddr {
-    match address.to_canonical() {
-        IpAddr::V6(address) => Ipv6Addr::from_bits(address.to_bits() & (u128::MAX << 64)).into(),
-        address => address,
     }
 }

@@ -1,0 +1,70 @@
+//! Argon2 hashing of sign-in codes, off the async runtime.
+
+use std::sync::Arc;
+use std::time::Duration;
+
+use argon2::Argon2;
+use argon2::password_hash::{Error, PasswordHasher, PasswordVerifier};
+use axum::http::StatusCode;
+use tokio::sync::Semaphore;
+use tokio::task::spawn_blocking;
+use tokio::time::timeout;
+
+use crate::error::{ApiError, ApiResult};
+
+/// Each hash occupies one core and 19 MiB.
+const MAX_CONCURRENT_HASHES: usize = 2;
+const QUEUE_TIMEOUT: Duration = Duration::from_secs(2);
+
+const OVERLOADED: ApiError = ApiError::from_static(
+    StatusCode::SERVICE_UNAVAILABLE,
+    "overloaded",
+    "too many sign-ins are in progress",
+);
+
+#[derive(Clone)]
+pub struct CodeHasher {
+    semaphore: Arc<Semaphore>,
+}
+
+impl CodeHasher {
+    pub fn new() -> Self {
+        Self {
+            semaphore: Arc::new(Semaphore::new(MAX_CONCURRENT_HASHES)),
+        }
+    }
+
+    pub async fn hash_code(&self, code: String) -> ApiResult<String> {
+        let result = self
+            .run_job(move || Argon2::default().hash_password(code.as_bytes()))
+            .await?;
+        Ok(result.map_err(ApiError::internal)?.to_string())
+    }
+
+    pub async fn verify_code(&self, code: String, code_hash: String) -> ApiResult<bool> {
+        let result = self
+            .run_job(move || Argon2::default().verify_password(code.as_bytes(), code_hash.as_str()))
+            .await?;
+        match result {
+            Ok(()) => Ok(true),
+            Err(Error::PasswordInvalid) => Ok(false),
+            Err(error) => Err(ApiError::internal(error)),
+        }
+    }
+
+    async fn run_job<T: Send + 'static>(
+        &self,
+        job: impl FnOnce() -> T + Send + 'static,
+    ) -> ApiResult<T> {
+        let permit = timeout(QUEUE_TIMEOUT, self.semaphore.clone().acquire_owned())
+            .await
+            .map_err(|_| OVERLOADED)?;
+        // The job owns the permit because it keeps running after its request is cancelled.
+        spawn_blocking(move || {
+            let _permit = permit;
+            job()
+        })
+        .await
+        .map_err(ApiError::internal)
+    }
+}
