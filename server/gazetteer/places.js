@@ -24,9 +24,12 @@ const OVERSTATED_POPULATION_IDS = [
   '4297999', // Lexington-Fayette, KY
   '4300488', // Meads, KY
   '4333190', // Metairie Terrace, LA
+  '4385018', // East Independence, MO
   '4450687', // West Gulfport, MS
+  '4498303', // West Raleigh, NC
   '4504225', // South Vineland, NJ
   '4619947', // East Chattanooga, TN
+  '4645421', // New South Memphis, TN
   '4756955', // East Hampton, VA
   '4780011', // Portsmouth Heights, VA
   '4786714', // South Suffolk, VA
@@ -37,6 +40,7 @@ const OVERSTATED_POPULATION_IDS = [
   '4930511', // Beverly Cove, MA
   '4937232', // Framingham Center, MA
   '4945588', // North Chicopee, MA
+  '4951305', // South Boston, MA
   '4951473', // South Peabody, MA
   '5037790', // Minnetonka Mills, MN
   '5052361', // West Coon Rapids, MN
@@ -45,6 +49,7 @@ const OVERSTATED_POPULATION_IDS = [
   '5143620', // West Albany, NY
   '5264870', // North La Crosse, WI
   '5317071', // Tempe Junction, AZ
+  '5781070', // Sandy Hills, UT
   '7839240', // Enchanted Hills, NM
 ];
 
