@@ -3,6 +3,7 @@
 mod assets;
 mod folding;
 mod name_index;
+mod prefix;
 mod regions;
 mod search;
 mod towns;

@@ -2,7 +2,8 @@
 
 use super::MAX_RESULT_COUNT;
 use super::assets::Place;
-use super::folding::{build_name_key, find_by_prefix, fold_words};
+use super::folding::{build_name_key, fold_words};
+use super::prefix::find_by_prefix;
 
 const SUBSET_MIN_WEIGHTS: [f64; 4] = [1_000_000.0, 250_000.0, 50_000.0, 10_000.0];
 

@@ -3,7 +3,8 @@
 use std::ops::Range;
 
 use super::assets::Region;
-use super::folding::{find_by_prefix, fold_words};
+use super::folding::fold_words;
+use super::prefix::find_by_prefix;
 
 #[derive(Clone, Copy, PartialEq, Eq, PartialOrd, Ord)]
 pub enum RegionMatch {

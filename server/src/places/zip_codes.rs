@@ -1,7 +1,7 @@
 //! Finds US ZIP codes.
 
 use super::assets::{Place, ZipCode};
-use super::folding::find_by_prefix;
+use super::prefix::find_by_prefix;
 use super::{PlaceMatch, take_distinct};
 
 const ZIP_LENGTH: usize = 5;

@@ -38,6 +38,14 @@ pub struct GridPoint {
 }
 
 impl GridPoint {
+    pub fn new(lat: f64, lon: f64) -> Self {
+        let round_to_index = |degrees: f64| (degrees * GRID_POINTS_PER_DEGREE).round() as i16;
+        Self {
+            lat_index: round_to_index(lat),
+            lon_index: round_to_index(lon),
+        }
+    }
+
     pub fn lat(self) -> f64 {
         f64::from(self.lat_index) / GRID_POINTS_PER_DEGREE
     }
@@ -49,10 +57,6 @@ impl GridPoint {
 
 impl From<Position> for GridPoint {
     fn from(position: Position) -> Self {
-        let round_to_index = |degrees: f64| (degrees * GRID_POINTS_PER_DEGREE).round() as i16;
-        Self {
-            lat_index: round_to_index(position.lat),
-            lon_index: round_to_index(position.lon),
-        }
+        Self::new(position.lat, position.lon)
     }
 }

@@ -91,3 +91,34 @@ impl WeatherService {
         Ok(Arc::new(LocalWeather { report, place_name }))
     }
 }
+
+#[cfg(test)]
+mod tests {
+    use futures_util::future::join_all;
+    use wiremock::matchers::any;
+    use wiremock::{Mock, MockServer, ResponseTemplate};
+
+    use super::*;
+
+    /// A failure is not cached, so only coalescing can keep the request count at 1.
+    #[tokio::test]
+    async fn coalesces_1000_concurrent_lookups_into_one_upstream_request() {
+        let upstream = MockServer::start().await;
+        let response = ResponseTemplate::new(503).set_delay(Duration::from_secs(1));
+        Mock::given(any())
+            .respond_with(response)
+            .mount(&upstream)
+            .await;
+        let config = WeatherConfig {
+            weather_api_url: upstream.uri().parse().ok(),
+            weather_api_key: None,
+            weather_attribution: String::new(),
+        };
+        let service = Arc::new(WeatherService::new(&config, Gazetteer::load()).unwrap());
+        let point = GridPoint::new(30.27, -97.74);
+
+        join_all((0..1000).map(|_| service.get_local_weather(point))).await;
+
+        assert_eq!(upstream.received_requests().await.unwrap().len(), 1);
+    }
+}

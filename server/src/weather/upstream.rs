@@ -101,3 +101,46 @@ fn build_forecast_url(base_url: &Url) -> Url {
         .append_pair("forecast_hours", &REQUESTED_HOUR_COUNT.to_string());
     url
 }
+
+#[cfg(test)]
+mod tests {
+    use futures_util::future::join_all;
+    use tokio::net::TcpListener;
+
+    use super::*;
+
+    async fn start_listener() -> (TcpListener, UpstreamClient) {
+        let listener = TcpListener::bind("127.0.0.1:0").await.unwrap();
+        let url = format!("http://{}", listener.local_addr().unwrap());
+        let client = UpstreamClient::new(&url.parse().unwrap(), None).unwrap();
+        (listener, client)
+    }
+
+    #[tokio::test]
+    async fn connection_error_omits_the_coordinates() {
+        let (listener, client) = start_listener().await;
+        tokio::spawn(async move { drop(listener.accept().await) });
+
+        let result = client.fetch_report(GridPoint::new(30.27, -97.74)).await;
+
+        let message = format!("{:#}", result.err().unwrap());
+        assert!(!message.contains("30.27"), "message: {message}");
+    }
+
+    #[tokio::test]
+    async fn limits_concurrent_requests() {
+        let (listener, client) = start_listener().await;
+        tokio::spawn(async move {
+            let point = GridPoint::new(30.27, -97.74);
+            join_all((0..=MAX_CONCURRENT_REQUEST_COUNT).map(|_| client.fetch_report(point))).await;
+        });
+        let mut connections = Vec::new();
+        for _ in 0..MAX_CONCURRENT_REQUEST_COUNT {
+            connections.push(listener.accept().await.unwrap());
+        }
+
+        let excess_connection = timeout(Duration::from_millis(200), listener.accept()).await;
+
+        assert!(excess_connection.is_err());
+    }
+}
