@@ -10,11 +10,9 @@ use clap::error::{ContextKind, ContextValue};
 use lettre::message::Mailbox;
 use secrecy::SecretString;
 use tracing::Level;
-use tracing_subscriber::EnvFilter;
 use url::Url;
 
 use crate::cards::CardsConfig;
-use crate::courses::CoursesConfig;
 use crate::weather::WeatherConfig;
 
 /// The Dewsplit server.
@@ -78,9 +76,6 @@ pub struct Config {
 
     #[command(flatten)]
     pub cards: CardsConfig,
-
-    #[command(flatten)]
-    pub courses: CoursesConfig,
 }
 
 impl Config {
@@ -92,11 +87,6 @@ impl Config {
             error.insert(ContextKind::InvalidValue, placeholder);
             error.exit()
         })
-    }
-
-    /// Enables this crate's events only: libraries log URLs, SQL and message contents.
-    pub fn build_log_filter(&self) -> EnvFilter {
-        EnvFilter::new(format!("{}={}", env!("CARGO_CRATE_NAME"), self.log_level))
     }
 }
 

@@ -8,14 +8,9 @@ use utoipa::ToSchema;
 use utoipa_axum::router::OpenApiRouter;
 use utoipa_axum::routes;
 
-use crate::Config;
-
 const COURSES_JSON: &str = include_str!("../assets/courses.json");
 
-#[derive(Clone, clap::Args)]
-pub struct CoursesConfig {}
-
-pub fn build_router(_config: &Config) -> anyhow::Result<OpenApiRouter> {
+pub fn build_router() -> anyhow::Result<OpenApiRouter> {
     serde_json::from_str::<Vec<Course>>(COURSES_JSON)
         .context("assets/courses.json does not match the Course schema")?;
     Ok(OpenApiRouter::new().routes(routes!(list_courses)))

@@ -71,7 +71,22 @@ fn format_report(report: &garde::Report) -> String {
     let violations: Vec<String> = report
         .iter()
         .take(MAX_VIOLATION_COUNT)
-        .map(|(path, error)| format!("{path}: {error}"))
+        .map(|(path, error)| format!("{}: {error}", convert_to_camel_case(&path.to_string())))
         .collect();
     violations.join("; ")
+}
+
+/// garde reports Rust field names, and clients know the JSON ones.
+fn convert_to_camel_case(path: &str) -> String {
+    let mut words = path.split('_');
+    let mut converted = words.next().unwrap_or_default().to_owned();
+    for mut characters in words.map(str::chars) {
+        converted.extend(
+            characters
+                .next()
+                .map(|initial| initial.to_ascii_uppercase()),
+        );
+        converted.extend(characters);
+    }
+    converted
 }

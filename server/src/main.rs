@@ -3,14 +3,15 @@ use std::process::ExitCode;
 
 use dewsplit_server::{Config, Server};
 use tokio::signal::unix::{SignalKind, signal};
+use tracing::Level;
+use tracing_subscriber::filter::Targets;
+use tracing_subscriber::fmt;
+use tracing_subscriber::prelude::*;
 
 #[tokio::main]
 async fn main() -> ExitCode {
     let config = Config::parse_or_exit();
-    tracing_subscriber::fmt()
-        .with_env_filter(config.build_log_filter())
-        .with_ansi(stdout().is_terminal())
-        .init();
+    initialize_logging(config.log_level);
 
     match run_server(&config).await {
         Ok(()) => ExitCode::SUCCESS,
@@ -19,6 +20,14 @@ async fn main() -> ExitCode {
             ExitCode::FAILURE
         }
     }
+}
+
+/// Enables this crate's events only: libraries log URLs, SQL and the text of cards.
+fn initialize_logging(level: Level) {
+    tracing_subscriber::registry()
+        .with(fmt::layer().with_ansi(stdout().is_terminal()))
+        .with(Targets::new().with_target(env!("CARGO_CRATE_NAME"), level))
+        .init();
 }
 
 async fn run_server(config: &Config) -> anyhow::Result<()> {

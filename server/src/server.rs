@@ -103,6 +103,6 @@ fn build_router(config: &Config, pool: &PgPool, change_feed: ChangeFeed) -> anyh
         .merge(health::build_router(pool.clone()))
         .merge(weather::build_router(config)?)
         .merge(cards::build_router(config)?)
-        .merge(courses::build_router(config)?);
+        .merge(courses::build_router()?);
     Ok(add_middleware(openapi::add_document_route(api)?))
 }

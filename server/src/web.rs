@@ -1,14 +1,13 @@
 //! The web version: the app's single-page export, served from WEB_DIRECTORY.
 
+use std::io::ErrorKind;
 use std::path::PathBuf;
 
 use anyhow::Context;
-use axum::extract::State;
-use axum::handler::HandlerWithoutStateExt;
-use axum::http::{HeaderValue, StatusCode, header};
-use axum::middleware::map_response_with_state;
-use axum::response::{Html, Response};
-use axum::routing::get_service;
+use axum::extract::{Request, State};
+use axum::http::{StatusCode, header};
+use axum::response::{Html, IntoResponse, Response};
+use axum::routing::get;
 use tower_http::compression::{CompressionLayer, CompressionLevel};
 use tower_http::services::ServeDir;
 use utoipa_axum::router::OpenApiRouter;
@@ -65,25 +64,32 @@ pub fn build_static_router(config: &Config) -> OpenApiRouter {
     let Some(directory) = &config.web_directory else {
         return OpenApiRouter::new();
     };
-    let serve_files = |cache_control: &'static str| {
-        get_service(
-            ServeDir::new(directory)
-                .append_index_html_on_directories(false)
-                .fallback(NOT_FOUND.into_service()),
-        )
-        .layer(map_response_with_state(cache_control, add_cache_control))
+    let files = ServeDir::new(directory).append_index_html_on_directories(false);
+    let build_route = |cache_control| {
+        get(async move |State(files), request| serve_file(files, request, cache_control).await)
     };
     OpenApiRouter::new()
-        .route("/_expo/{*path}", serve_files(CACHE_IMMUTABLE))
-        .route("/assets/{*path}", serve_files(CACHE_IMMUTABLE))
-        .route("/favicon.ico", serve_files(CACHE_ONE_DAY))
+        .route("/_expo/{*path}", build_route(CACHE_IMMUTABLE))
+        .route("/assets/{*path}", build_route(CACHE_IMMUTABLE))
+        .route("/favicon.ico", build_route(CACHE_ONE_DAY))
         .route_layer(CompressionLayer::new().quality(GZIP_LEVEL))
+        .with_state(files)
 }
 
-async fn add_cache_control(State(value): State<&'static str>, mut response: Response) -> Response {
-    if response.status().is_success() {
-        let value = HeaderValue::from_static(value);
-        response.headers_mut().insert(header::CACHE_CONTROL, value);
+async fn serve_file(
+    mut files: ServeDir,
+    request: Request,
+    cache_control: &'static str,
+) -> ApiResult<Response> {
+    match files.try_call(request).await {
+        Ok(response) if response.status() == StatusCode::NOT_FOUND => Err(NOT_FOUND),
+        Ok(response) => Ok(([(header::CACHE_CONTROL, cache_control)], response).into_response()),
+        Err(error) => match error.kind() {
+            ErrorKind::NotFound
+            | ErrorKind::NotADirectory
+            | ErrorKind::InvalidFilename
+            | ErrorKind::InvalidInput => Err(NOT_FOUND),
+            _ => Err(ApiError::internal(error)),
+        },
     }
-    response
 }
