@@ -1,6 +1,8 @@
-use sqlx::Postgres;
 use sqlx::migrate::MigrateDatabase;
+use sqlx::{Connection, Executor, PgConnection, Postgres};
 use url::Url;
+
+use super::wait_until;
 
 const DEFAULT_DATABASE_URL: &str = "postgres://postgres@127.0.0.1:5432";
 
@@ -15,6 +17,60 @@ impl TestDatabase {
         let mut url = Url::parse(&base_url).unwrap();
         url.set_path(&format!("dewsplit_test_{:016x}", rand::random::<u64>()));
         Self { url }
+    }
+
+    pub async fn connect(&self) -> PgConnection {
+        PgConnection::connect(self.url.as_str()).await.unwrap()
+    }
+
+    pub async fn execute_sql(&self, sql: &'static str) {
+        self.connect().await.execute(sql).await.unwrap();
+    }
+
+    pub async fn query_count(&self, sql: &'static str) -> i64 {
+        let mut connection = self.connect().await;
+        sqlx::query_scalar(sql)
+            .fetch_one(&mut connection)
+            .await
+            .unwrap()
+    }
+
+    /// Returns the contents of all tables as text, with binary values in upper-case hexadecimal.
+    pub async fn dump_tables(&self) -> String {
+        let mut connection = self.connect().await;
+        connection.execute("SET xmlbinary = hex").await.unwrap();
+        sqlx::query_scalar("SELECT schema_to_xml('public', false, false, '')::text")
+            .fetch_one(&mut connection)
+            .await
+            .unwrap()
+    }
+
+    /// Blocks all queries of the table until the returned connection is dropped.
+    pub async fn lock_rosters_table(&self) -> PgConnection {
+        let mut connection = self.connect().await;
+        connection
+            .execute("BEGIN; LOCK TABLE rosters")
+            .await
+            .unwrap();
+        connection
+    }
+
+    pub async fn wait_for_blocked_query(&self) {
+        let sql = "SELECT count(*) FROM pg_stat_activity
+                   WHERE datname = current_database() AND wait_event_type = 'Lock'";
+        wait_until(async || self.query_count(sql).await > 0).await;
+    }
+
+    /// Simulates the passage of `interval`, such as "10 minutes", for codes and sessions.
+    pub async fn advance_time(&self, interval: &str) {
+        sqlx::query(
+            "WITH codes AS (UPDATE sign_in_codes SET created_at = created_at - $1::interval)
+             UPDATE sessions SET expires_at = expires_at - $1::interval",
+        )
+        .bind(interval)
+        .execute(&mut self.connect().await)
+        .await
+        .unwrap();
     }
 }
 
