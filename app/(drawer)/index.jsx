@@ -1,0 +1,1 @@
+export { PacesScreen as default } from '../../components/paces/paces-screen.jsx';

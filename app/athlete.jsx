@@ -1,0 +1,1 @@
+export { AthleteEditScreen as default } from '../components/roster/athlete-edit-screen.jsx';

@@ -1,0 +1,1 @@
+export { SharePreviewScreen as default } from '../components/share/share-preview-screen.jsx';

@@ -1,0 +1,84 @@
+import { useCallback } from 'react';
+import { View } from 'react-native';
+import { isReferenceOnly } from '../../domain/heat.js';
+import { useDisplayContext } from '../../hooks/use-display-context.js';
+import { Footnote } from '../conditions/footnote.jsx';
+import { HeatWarning } from '../conditions/heat-warning.jsx';
+import { EmptyState } from '../feedback/empty-state.jsx';
+import { Chip } from '../forms/chip.jsx';
+import { WorkoutFields } from '../forms/workout-fields.jsx';
+import { GroupFilter } from '../roster/group-filter.jsx';
+import { Button } from '../shared/button.jsx';
+import { CardList } from '../shared/card-list.jsx';
+import { SectionHeading } from '../shared/section-heading.jsx';
+import { BoardRow, PackHeading } from './board-row.jsx';
+
+// Rows hold no state, so index keys let a new group or order update them instead of remounting.
+const getRowKey = (_row, index) => String(index);
+
+/** The board's controls above its `rows`. `onChange` takes the changed fields of `options`. */
+export function BoardList({ athletes, rows, options, conditionsChip, note, onChange }) {
+  const { conditions, unit } = useDisplayContext();
+  const { repDistanceM, groupFilter, hasPacks } = options;
+  const isMuted = isReferenceOnly(conditions);
+
+  const renderRow = useCallback(
+    (row) => (
+      <>
+        {hasPacks && row.isPackLeader && (
+          <PackHeading packNumber={row.packNumber} repDistanceM={repDistanceM} />
+        )}
+        <BoardRow row={row} repDistanceM={repDistanceM} unit={unit} isMuted={isMuted} />
+      </>
+    ),
+    [hasPacks, repDistanceM, unit, isMuted],
+  );
+
+  return (
+    <CardList
+      items={rows}
+      getKey={getRowKey}
+      renderRow={renderRow}
+      header={
+        <>
+          <HeatWarning conditions={conditions} />
+          {conditionsChip}
+          <WorkoutFields workout={options} isDistanceOptional onChange={onChange} />
+          <View className="flex-row gap-2">
+            <View className="flex-1 pr-4">
+              <GroupFilter
+                athletes={athletes}
+                value={groupFilter}
+                onChange={(group) => onChange({ groupFilter: group })}
+              />
+            </View>
+            <Chip
+              label="Packs"
+              role="checkbox"
+              icon={hasPacks ? 'checkbox-marked' : 'checkbox-blank-outline'}
+              isSelected={hasPacks}
+              onPress={() => onChange({ hasPacks: !hasPacks })}
+            />
+          </View>
+          {note}
+          {isMuted && <SectionHeading>Reference only</SectionHeading>}
+        </>
+      }
+      empty={
+        <EmptyState
+          icon="account-off-outline"
+          tone="muted"
+          title="This group is empty"
+          message={`No one on the roster is in ${groupFilter} now.`}
+        >
+          <Button
+            label="Show everyone"
+            variant="secondary"
+            onPress={() => onChange({ groupFilter: null })}
+          />
+        </EmptyState>
+      }
+      footer={rows.length > 0 && <Footnote conditions={conditions} />}
+    />
+  );
+}

@@ -1,0 +1,67 @@
+import { useEffect } from 'react';
+import { Keyboard, ScrollView } from 'react-native';
+import { Modal, Portal } from 'react-native-paper';
+import { resolveConfirmation, useConfirmationStore } from '../../store/confirmation-store.js';
+import { useOverlayRegistration } from '../../store/overlay-store.js';
+import { AppText } from '../shared/app-text.jsx';
+import { Button } from '../shared/button.jsx';
+import { ButtonRow } from '../shared/button-row.jsx';
+
+const CONTAINER_STYLE = {
+  alignSelf: 'center',
+  width: '88%',
+  maxWidth: 400,
+  maxHeight: '90%',
+  borderRadius: 24,
+};
+
+function OpenDialog({ title, message, confirmLabel, cancelLabel = 'Cancel', isDestructive }) {
+  useOverlayRegistration(true);
+
+  useEffect(() => {
+    Keyboard.dismiss();
+  }, []);
+
+  return (
+    <Portal>
+      <Modal
+        visible
+        overlayAccessibilityLabel="Dismiss"
+        contentContainerStyle={CONTAINER_STYLE}
+        onDismiss={() => resolveConfirmation(false)}
+      >
+        <ScrollView
+          role="alertdialog"
+          aria-label={title}
+          className="grow-0 rounded-[24px] border border-border bg-card"
+          contentContainerClassName="gap-2 p-5"
+        >
+          <AppText variant="title" headingLevel={1}>
+            {title}
+          </AppText>
+          <AppText tone="muted" className="pb-3">
+            {message}
+          </AppText>
+          <ButtonRow>
+            <Button
+              label={cancelLabel}
+              variant="secondary"
+              onPress={() => resolveConfirmation(false)}
+            />
+            <Button
+              label={confirmLabel}
+              variant={isDestructive ? 'danger' : 'primary'}
+              onPress={() => resolveConfirmation(true)}
+            />
+          </ButtonRow>
+        </ScrollView>
+      </Modal>
+    </Portal>
+  );
+}
+
+/** Draws `requestConfirmation`. Its portal mounts on demand, so it is above any open sheet. */
+export function ConfirmationDialog() {
+  const request = useConfirmationStore((state) => state.request);
+  return request && <OpenDialog {...request} />;
+}

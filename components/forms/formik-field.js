@@ -1,0 +1,9 @@
+/** The TextField props for the field `name` of `formik`. Its error shows once it is touched. */
+export function getTextFieldProps(formik, name) {
+  return {
+    value: formik.values[name],
+    error: formik.touched[name] && formik.errors[name],
+    onChangeText: (text) => formik.setFieldValue(name, text),
+    onBlur: () => formik.setFieldTouched(name),
+  };
+}

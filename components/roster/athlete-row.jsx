@@ -1,0 +1,87 @@
+import { memo } from 'react';
+import { View } from 'react-native';
+import { formatAthleteDetails } from '../../domain/athlete.js';
+import { joinDetails } from '../../domain/text.js';
+import { AppText } from '../shared/app-text.jsx';
+import { Avatar } from '../shared/avatar.jsx';
+import { Button } from '../shared/button.jsx';
+import { Icon } from '../shared/icon.jsx';
+import { IconButton } from '../shared/icon-button.jsx';
+import { ListRow } from '../shared/list-row.jsx';
+import { Touchable } from '../shared/touchable.jsx';
+
+export const AthleteRow = memo(function AthleteRow({
+  athlete,
+  isDefault,
+  onEdit,
+  onSelect,
+  onViewPaces,
+  onOpenMenu,
+}) {
+  const { name } = athlete;
+  const details = formatAthleteDetails(athlete);
+  return (
+    <View className="flex-row flex-wrap items-center justify-end py-2.5 pl-3">
+      <Touchable
+        label={`${name}, ${joinDetails(details, isDefault && 'default athlete')}`}
+        accessibilityHint="Edits this athlete"
+        className="shrink grow basis-[8rem] flex-row items-center gap-2.5 pr-1"
+        onPress={() => onEdit(athlete)}
+        onLongPress={() => onSelect(athlete)}
+      >
+        <View className="hidden min-[360px]:flex">
+          <Avatar name={name} />
+        </View>
+        <View className="flex-1">
+          <View className="flex-row items-center gap-1">
+            <AppText variant="bodyStrong" numberOfLines={2} className="shrink">
+              {name}
+            </AppText>
+            {isDefault && <Icon name="star" size={15} tone="accent" />}
+          </View>
+          <AppText variant="caption" tone="muted">
+            {details}
+          </AppText>
+        </View>
+      </Touchable>
+      <View className="flex-row items-center">
+        <Button
+          label="View paces"
+          accessibilityLabel={`View paces for ${name}`}
+          size="small"
+          variant="accent"
+          onPress={() => onViewPaces(athlete)}
+        />
+        <IconButton
+          label={`More for ${name}`}
+          icon="dots-vertical"
+          onPress={() => onOpenMenu(athlete)}
+        />
+      </View>
+    </View>
+  );
+});
+
+export const SelectableAthleteRow = memo(function SelectableAthleteRow({
+  athlete,
+  isSelected,
+  onToggle,
+}) {
+  return (
+    <ListRow
+      role="checkbox"
+      aria-checked={isSelected}
+      title={athlete.name}
+      subtitle={formatAthleteDetails(athlete)}
+      leading={<Avatar name={athlete.name} />}
+      trailing={
+        <Icon
+          name={isSelected ? 'checkbox-marked-circle' : 'checkbox-blank-circle-outline'}
+          size={26}
+          tone={isSelected ? 'accent' : 'muted'}
+        />
+      }
+      onPress={() => onToggle(athlete)}
+    />
+  );
+});

@@ -1,0 +1,26 @@
+import { randomUUID } from 'expo-crypto';
+import { getDocumentAsync } from 'expo-document-picker';
+import { Directory, File, Paths } from 'expo-file-system';
+
+/** Opens the document picker. Resolves to the file's URI, or null if the user cancels. */
+export async function pickFile(mimeTypes) {
+  const { canceled, assets } = await getDocumentAsync({ type: mimeTypes });
+  return canceled ? null : assets[0].uri;
+}
+
+export async function getFileSize(uri) {
+  return new File(uri).size;
+}
+
+export async function readFileBytes(uri) {
+  return new File(uri).bytes();
+}
+
+/** Writes `content`, a string or a Uint8Array, under a unique URI in the cache directory. */
+export async function writeTemporaryFile({ name, mimeType, content }) {
+  const directory = new Directory(Paths.cache, randomUUID());
+  directory.create();
+  const file = new File(directory, name);
+  file.write(content);
+  return { name, mimeType, uri: file.uri };
+}
