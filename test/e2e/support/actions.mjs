@@ -1,0 +1,58 @@
+import { readFile } from 'node:fs/promises';
+import { buildStorageEntries } from '../../support/stored-state.mjs';
+
+/** Opens `url` with `storedState` on the device. A reload keeps what the app stored since. */
+export async function openApp(page, url = '/', storedState = {}) {
+  await page.addInitScript((entries) => {
+    if (localStorage.length === 0)
+      entries.forEach(([key, text]) => localStorage.setItem(key, text));
+  }, buildStorageEntries(storedState));
+  await page.goto(url);
+  await page.getByRole('main').first().waitFor();
+}
+
+export function getButton(page, name) {
+  return page.getByRole('button', { name, exact: true });
+}
+
+/** Presses the topmost button called `name`: a sheet's or dialog's before the screen's. */
+export async function pressButton(page, name) {
+  await getButton(page, name).last().click();
+}
+
+export async function selectOption(page, name) {
+  await page.getByRole('radio', { name, exact: true }).last().click();
+}
+
+export async function fillField(page, name, text) {
+  await page.getByRole('textbox', { name, exact: true }).fill(text);
+}
+
+export async function openDrawerEntry(page, name) {
+  await pressButton(page, 'Open menu');
+  await page.getByRole('link', { name, exact: true }).click();
+}
+
+/** Presses `buttonName` and resolves to the file that it hands to the share sheet's stand-in. */
+export async function captureSharedFile(page, buttonName) {
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    pressButton(page, buttonName),
+  ]);
+  return { name: download.suggestedFilename(), buffer: await readFile(await download.path()) };
+}
+
+/** Makes requests that match `urlPattern` stay pending. */
+export async function stallRequests(page, urlPattern) {
+  await page.route(urlPattern, () => {});
+}
+
+export async function failRequests(page, urlPattern) {
+  await page.route(urlPattern, (route) => route.abort());
+}
+
+export async function setOffline(page) {
+  await page.context().setOffline(true);
+  // NetInfo listens to this event, which Chromium's network emulation does not always dispatch.
+  await page.evaluate(() => navigator.connection.dispatchEvent(new Event('change')));
+}
