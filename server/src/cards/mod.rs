@@ -78,7 +78,12 @@ impl IntoResponse for CardImage {
     path = "/cards",
     request_body = CardRequest,
     responses(
-        (status = 200, description = "The card, at least 1080 px wide.", content_type = "image/png", body = CardImage),
+        (
+            status = 200,
+            description = "The card, at least 1080 px wide.",
+            content_type = "image/png",
+            body = CardImage,
+        ),
         (status = 503, description = "`cards_busy`: the queue is full.", body = ApiError),
     ),
 )]

@@ -1,10 +1,13 @@
 //! An indexed bitmap. At one byte per pixel, a quarter of RGBA's data is filled and compressed.
 
+use std::ops::Range;
+
 use resvg::tiny_skia::{FillRule, Mask, PathBuilder, Transform};
 
 use super::Color;
 use super::palette::Palette;
 
+/// Level 1 is only about 10% faster, and its files are about 50% larger.
 const DEFLATE_LEVEL: u8 = 2;
 
 pub struct Canvas {
@@ -26,7 +29,6 @@ impl Canvas {
     }
 
     /// Paints `color` through `coverage`, an alpha mask with rows of `mask_width` bytes.
-    /// Parts outside the canvas are clipped.
     pub fn fill_mask(
         &mut self,
         (left, top): (i32, i32),
@@ -40,10 +42,10 @@ impl Canvas {
         }
     }
 
-    /// Fills a rectangle that lies inside the canvas. Only its corners are rasterised and blended.
+    /// Rasterises and blends only the corners. The rest is filled row by row.
     pub fn fill_rounded_rectangle(
         &mut self,
-        (left, top): (usize, usize),
+        (left, top): (i32, i32),
         (width, height): (usize, usize),
         radius: usize,
         color: Color,
@@ -51,35 +53,39 @@ impl Canvas {
         let foreground = self.palette.get_index(color);
         let radius = radius.min(width / 2).min(height / 2);
         let circle = rasterize_circle(radius);
-        for row_index in 0..height {
-            let y = top + row_index;
+        for (y, row_index) in (top..).zip(0..height) {
             let edge_distance = row_index.min(height - 1 - row_index);
-            let mut solid_columns = left..left + width;
-            if edge_distance < radius {
-                solid_columns = left + radius..left + width - radius;
+            let inset = if edge_distance < radius { radius } else { 0 };
+            if inset > 0 {
                 let circle_row = &circle[edge_distance * 2 * radius..][..2 * radius];
                 let (left_corner, right_corner) = circle_row.split_at(radius);
-                self.blend_span((left as i32, y as i32), left_corner, foreground);
+                self.blend_span((left, y), left_corner, foreground);
                 self.blend_span(
-                    (solid_columns.end as i32, y as i32),
+                    (left + (width - radius) as i32, y),
                     right_corner,
                     foreground,
                 );
             }
-            self.pixels[y * self.width..][solid_columns].fill(foreground);
+            let span = self.clip_span((left + inset as i32, y), width - 2 * inset);
+            self.pixels[span].fill(foreground);
         }
     }
 
     fn blend_span(&mut self, (left, y): (i32, i32), coverage: &[u8], foreground: u8) {
-        if !(0..self.height as i32).contains(&y) {
-            return;
-        }
-        let row = &mut self.pixels[y as usize * self.width..][..self.width];
-        let visible_pixels = row.iter_mut().skip(left.max(0) as usize);
+        let span = self.clip_span((left, y), coverage.len());
         let visible_coverage = coverage.iter().skip((-left).max(0) as usize);
-        for (pixel, coverage) in visible_pixels.zip(visible_coverage) {
+        for (pixel, coverage) in self.pixels[span].iter_mut().zip(visible_coverage) {
             *pixel = self.palette.get_blend_index(foreground, *pixel, *coverage);
         }
+    }
+
+    /// Returns the indexes in `pixels` of the part of a horizontal span that is on the canvas.
+    fn clip_span(&self, (left, y): (i32, i32), length: usize) -> Range<usize> {
+        if !(0..self.height as i32).contains(&y) {
+            return 0..0;
+        }
+        let get_index = |x: i32| y as usize * self.width + x.clamp(0, self.width as i32) as usize;
+        get_index(left)..get_index(left + length as i32)
     }
 
     pub fn encode_png(&self) -> Result<Vec<u8>, png::EncodingError> {

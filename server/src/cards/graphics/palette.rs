@@ -10,11 +10,11 @@ const COVERAGE_STEPS: usize = 8;
 pub struct Palette {
     colors: Vec<Color>,
     /// Memoised results of `get_blend_index`, by foreground index, background index and step.
-    blend_indexes: Vec<[Option<u8>; COVERAGE_STEPS]>,
+    blend_indexes: Vec<[[Option<u8>; COVERAGE_STEPS + 1]; CAPACITY]>,
 }
 
 impl Palette {
-    /// Creates a palette whose first entries are `solid_colors`, so that blends cannot displace them.
+    /// Reserves the first entries for `solid_colors`, so that blends cannot displace them.
     pub fn new(solid_colors: impl IntoIterator<Item = Color>) -> Self {
         let mut palette = Self {
             colors: Vec::new(),
@@ -23,7 +23,7 @@ impl Palette {
         for color in solid_colors {
             palette.get_index(color);
         }
-        palette.blend_indexes = vec![[None; COVERAGE_STEPS]; palette.colors.len() * CAPACITY];
+        palette.blend_indexes = vec![[[None; COVERAGE_STEPS + 1]; CAPACITY]; palette.colors.len()];
         palette
     }
 
@@ -43,23 +43,20 @@ impl Palette {
     }
 
     /// Returns the index of `foreground`, one of the solid colours, over `background`.
+    #[inline]
     pub fn get_blend_index(&mut self, foreground: u8, background: u8, coverage: u8) -> u8 {
-        match (usize::from(coverage) * COVERAGE_STEPS + 128) / 256 {
-            0 => background,
-            COVERAGE_STEPS => foreground,
-            step => self.get_partial_blend_index(foreground.into(), background.into(), step),
-        }
+        let (foreground, background) = (usize::from(foreground), usize::from(background));
+        let step = (usize::from(coverage) * COVERAGE_STEPS + 128) / 256;
+        self.blend_indexes[foreground][background][step]
+            .unwrap_or_else(|| self.add_blend(foreground, background, step))
     }
 
-    fn get_partial_blend_index(&mut self, foreground: usize, background: usize, step: usize) -> u8 {
-        let pair_index = foreground * CAPACITY + background;
-        if let Some(index) = self.blend_indexes[pair_index][step] {
-            return index;
-        }
+    #[cold]
+    fn add_blend(&mut self, foreground: usize, background: usize, step: usize) -> u8 {
         let opacity = step as f32 / COVERAGE_STEPS as f32;
         let blend = self.colors[foreground].blend_over(self.colors[background], opacity);
         let index = self.get_index(blend);
-        self.blend_indexes[pair_index][step] = Some(index);
+        self.blend_indexes[foreground][background][step] = Some(index);
         index
     }
 

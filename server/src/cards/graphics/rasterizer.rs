@@ -54,12 +54,7 @@ impl Rasterizer {
                 radius,
             } => {
                 let size = (scale_length(width), scale_length(height));
-                canvas.fill_rounded_rectangle(
-                    (x as usize, y as usize),
-                    size,
-                    scale_length(radius),
-                    item.color,
-                );
+                canvas.fill_rounded_rectangle((x, y), size, scale_length(radius), item.color);
             }
             Shape::Icon { icon, size } => {
                 let size = scale_length(size);

@@ -75,7 +75,7 @@ pub struct Text {
 }
 
 impl Text {
-    /// Shapes `content` as one paragraph. Each run of whitespace or control characters is one space.
+    /// Shapes `content` as one paragraph.
     pub fn shape(fonts: &mut Fonts, content: &str, style: TextStyle) -> Self {
         let mut features = FontFeatures::new();
         if style.has_tabular_figures {
@@ -85,7 +85,7 @@ impl Text {
         let mut attrs_list =
             AttrsList::new(&fonts.get_attrs(primary_index).font_features(features));
         let mut line = String::new();
-        for run in fonts.split_into_runs(&collapse_whitespace(content), style.typeface) {
+        for run in fonts.split_into_runs(&normalize_text(content), style.typeface) {
             let start = line.len();
             line.push_str(run.text);
             if run.face_index != primary_index {
@@ -96,6 +96,12 @@ impl Text {
         Self { paragraph, style }
     }
 
+    /// Returns the width of the text on one line at its full size.
+    pub fn measure_width(&self) -> f32 {
+        let words = self.paragraph.spans.iter().flat_map(|span| &span.words);
+        words.map(|word| word.width(self.style.size)).sum()
+    }
+
     /// Lays the text out on one line at its full size.
     pub fn to_line(&self) -> Block {
         self.build_block(&self.break_lines(self.style.size, None), self.style.size)
@@ -103,11 +109,11 @@ impl Text {
 
     /// Lays the text out within `max_width`: it shrinks to the style's `min_size`, then wraps.
     pub fn fit_width(&self, max_width: f32) -> Block {
-        let line = self.to_line();
-        if line.width <= max_width {
-            return line;
+        let width = self.measure_width();
+        if width <= max_width {
+            return self.to_line();
         }
-        let single_line_size = (self.style.size * max_width / line.width).ceil() - 1.0;
+        let single_line_size = (self.style.size * max_width / width).ceil() - 1.0;
         let size = single_line_size.max(self.style.min_size);
         self.build_block(&self.break_lines(size, Some(max_width)), size)
     }
@@ -160,13 +166,20 @@ impl Text {
     }
 }
 
-fn collapse_whitespace(content: &str) -> String {
-    let words =
-        content.split(|character: char| character.is_whitespace() || character.is_control());
-    words
+/// Replaces each run of whitespace or control characters with one space.
+///
+/// Also removes bidirectional embeddings, overrides and isolates: they can reverse a name, and
+/// cosmic-text panics when they nest deeply.
+fn normalize_text(content: &str) -> String {
+    let content = content.replace(
+        |character| matches!(character, '\u{202a}'..='\u{202e}' | '\u{2066}'..='\u{2069}'),
+        "",
+    );
+    let words: Vec<_> = content
+        .split(|character: char| character.is_whitespace() || character.is_control())
         .filter(|word| !word.is_empty())
-        .collect::<Vec<_>>()
-        .join(" ")
+        .collect();
+    words.join(" ")
 }
 
 #[cfg(test)]
@@ -186,22 +199,34 @@ mod tests {
     fn slightly_long_text_shrinks_onto_one_line() {
         let text = shape_text("Maximiliana Featherstonehaugh");
 
-        let block = text.fit_width(text.to_line().width * 0.86);
+        let block = text.fit_width(text.measure_width() * 0.86);
 
         assert_eq!(block.height, 34.0);
     }
 
     #[test]
-    fn unbroken_word_wraps_within_the_width_and_keeps_every_glyph() {
-        let block = shape_text(&"W".repeat(60)).fit_width(300.0);
+    fn wrapped_text_keeps_every_glyph_within_the_width() {
+        let text = shape_text(&format!("Jo-{}-Lee-Montgomery", "W".repeat(40)));
+        let glyph_count = text.to_line().items.len();
 
-        assert!(block.width <= 300.0);
-        assert_eq!(block.items.len(), 60);
+        for max_width in (100..900).map(|width| width as f32) {
+            let block = text.fit_width(max_width);
+
+            assert!(block.width <= max_width, "max_width {max_width}");
+            assert_eq!(block.items.len(), glyph_count, "max_width {max_width}");
+        }
     }
 
     #[test]
     fn control_characters_and_line_separators_become_one_space() {
-        assert_eq!(collapse_whitespace(" a\0\u{b}b\r\n\u{2029}c\t"), "a b c");
+        assert_eq!(normalize_text(" a\0\u{b}b\r\n\u{2029}c\t"), "a b c");
+    }
+
+    #[test]
+    fn deeply_nested_bidirectional_overrides_are_ignored() {
+        let content = "\u{202e}".repeat(70) + "Maya";
+
+        assert_eq!(shape_text(&content).to_line().items.len(), 4);
     }
 
     #[test]

@@ -1,6 +1,6 @@
 use std::ops::Range;
 
-/// Splits consecutive `heights` into at most `column_count` non-empty index ranges of similar total.
+/// Splits `heights` into at most `column_count` non-empty index ranges of similar total.
 pub fn split_evenly(heights: &[f32], column_count: usize) -> Vec<Range<usize>> {
     let mut ranges = Vec::new();
     let mut start = 0;

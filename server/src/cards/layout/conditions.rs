@@ -32,13 +32,13 @@ pub fn format_number(number: f64) -> String {
     format!("{sign}{}", rounded.abs())
 }
 
+/// Formats whole degrees of `unit`. Halves round towards positive infinity, as in the app.
 pub fn format_temperature(degrees_f: f64, unit: TemperatureUnit) -> String {
-    match unit {
-        TemperatureUnit::Fahrenheit => format!("{}°F", format_number(degrees_f)),
-        TemperatureUnit::Celsius => {
-            format!("{}°C", format_number(((degrees_f - 32.0) / 1.8).round()))
-        }
-    }
+    let (degrees, symbol) = match unit {
+        TemperatureUnit::Fahrenheit => (degrees_f, "°F"),
+        TemperatureUnit::Celsius => ((degrees_f - 32.0) * 5.0 / 9.0, "°C"),
+    };
+    format_number((degrees + 0.5).floor()) + symbol
 }
 
 #[cfg(test)]

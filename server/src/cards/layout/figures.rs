@@ -48,7 +48,7 @@ pub fn build_figures(fonts: &mut Fonts, figures: &[Figure], width: f32) -> Block
 fn choose_value_size(fonts: &mut Fonts, figures: &[Figure], max_width: f32) -> f32 {
     let widest = figures
         .iter()
-        .map(|figure| Text::shape(fonts, figure.value, VALUE).to_line().width)
+        .map(|figure| Text::shape(fonts, figure.value, VALUE).measure_width())
         .fold(max_width, f32::max);
     (VALUE.size * (max_width / widest))
         .floor()

@@ -118,7 +118,7 @@ fn build_conditions_line(fonts: &mut Fonts, request: &CardRequest, max_width: f3
         };
     };
     let penalty = match format_number(conditions.penalty_pct).as_str() {
-        "0" => "no adjustment".to_owned(),
+        "0" => "no penalty".to_owned(),
         percent => format!("−{percent}%"),
     };
     let penalty_style = CONDITIONS.with_color(get_score_color(conditions.score));

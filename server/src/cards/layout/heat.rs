@@ -41,7 +41,7 @@ pub fn build_hero(fonts: &mut Fonts, request: &CardRequest, width: f32, min_heig
     }
     let details = Block::stack_vertically(parts, GAP, Align::Center);
 
-    let score_size = if is_above_cap(request) { 280.0 } else { 400.0 };
+    let score_size = if is_above_cap(request) { 320.0 } else { 480.0 };
     let score = build_score(fonts, conditions.score, score_size, width);
     let score_height = score.height.max(min_height - details.height - GAP);
     Block::stack_vertically(

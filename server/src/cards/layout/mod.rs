@@ -17,10 +17,13 @@ use self::table::Table;
 use super::graphics::{Align, Block, Fonts};
 use super::request::{CardRequest, CardRow, CardType};
 
+const MIN_CARD_WIDTH: f32 = 1080.0;
+/// Bounds the memory that a card takes on the server and on the phone that decodes it.
+const MAX_CARD_SIDE: f32 = 4096.0;
 const MARGIN: f32 = 56.0;
 const GAP: f32 = 28.0;
-const CONTENT_WIDTH: f32 = 1080.0 - 2.0 * MARGIN;
-/// Flexible parts stretch until the card is 4:5, the tallest shape that feeds show uncropped.
+const CONTENT_WIDTH: f32 = MIN_CARD_WIDTH - 2.0 * MARGIN;
+/// Flexible parts stretch towards a 4:5 portrait card.
 const TARGET_CONTENT_HEIGHT: f32 = 1350.0 - 2.0 * MARGIN;
 
 /// Stacks the header, the type's hero, the table of the remaining rows and the footer.
@@ -28,7 +31,7 @@ pub fn build_card(fonts: &mut Fonts, request: &CardRequest) -> Block {
     let (hero_rows, table_rows) = request.rows.split_at(count_hero_rows(request));
     let table = Table::new(fonts, &convert_table_rows(request, table_rows));
 
-    // The other parts grow with a multi-column table, so they stay legible once the card is scaled down.
+    // The other parts grow with a multi-column table, to stay in proportion to it.
     let scale = (table.width / CONTENT_WIDTH).sqrt();
     let width = table.width / scale;
     let header = frame::build_header(fonts, request, width);
@@ -53,7 +56,14 @@ pub fn build_card(fonts: &mut Fonts, request: &CardRequest) -> Block {
         table.into_block(spare_height),
         footer.with_scale(scale),
     ];
-    Block::stack_vertically(parts, GAP * scale, Align::Start).with_padding(MARGIN, MARGIN)
+    let content = Block::stack_vertically(parts, GAP * scale, Align::Start);
+    limit_size(content.with_padding(MARGIN, MARGIN))
+}
+
+/// Scales `card` down towards `MAX_CARD_SIDE`, but not below `MIN_CARD_WIDTH`.
+fn limit_size(card: Block) -> Block {
+    let scale = (MAX_CARD_SIDE / card.width.max(card.height)).max(MIN_CARD_WIDTH / card.width);
+    card.with_scale(scale.min(1.0))
 }
 
 /// Returns the vertical space that a part of `height` takes in the card's stack.

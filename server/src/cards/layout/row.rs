@@ -5,8 +5,9 @@ use crate::cards::request::{CardRow, Verdict};
 
 /// Text shrinks to this fraction of its size before it wraps.
 const MIN_SIZE_RATIO: f32 = 0.8;
-/// The largest fraction of a row's text width that the value takes from the label.
-const MAX_VALUE_WIDTH_RATIO: f32 = 0.55;
+/// The value's share of a row's text width when both it and the label are too long.
+const VALUE_WIDTH_RATIO: f32 = 0.55;
+const UNIT_GAP: f32 = 6.0;
 
 pub struct TableRow<'a> {
     pub section: Option<&'a str>,
@@ -31,7 +32,10 @@ pub struct RowMetrics {
 impl<'a> From<&'a CardRow> for TableRow<'a> {
     fn from(row: &'a CardRow) -> Self {
         Self {
-            section: row.section.as_deref(),
+            section: row
+                .section
+                .as_deref()
+                .filter(|section| !section.trim().is_empty()),
             bar_color: None,
             label: &row.label,
             label_detail: row.detail.as_deref().unwrap_or_default(),
@@ -64,30 +68,34 @@ impl TableRow<'_> {
             .chain(&badge)
             .map(|block| block.width + metrics.gap)
             .sum();
-        let text_width = width - reserved_width;
+        let text_width = width - reserved_width - metrics.gap;
 
-        let value = self.build_value(fonts, metrics, text_width * MAX_VALUE_WIDTH_RATIO);
-        let label = self.build_label(fonts, metrics, text_width - value.width - metrics.gap);
-        Block::justify_pair(
-            Block::stack_horizontally([bar.unwrap_or_default(), label], metrics.gap, Align::Center),
-            Block::stack_horizontally(
-                [value, badge.unwrap_or_default()],
-                metrics.gap,
-                Align::Center,
-            ),
-            width,
-        )
+        let label_lines = self.shape_label(fonts, metrics);
+        let label_width = label_lines
+            .iter()
+            .map(Text::measure_width)
+            .fold(0.0, f32::max);
+        let max_value_width = (text_width - label_width).max(text_width * VALUE_WIDTH_RATIO);
+        let value = self.build_value(fonts, metrics, max_value_width);
+        let label_lines = label_lines.map(|line| line.fit_width(text_width - value.width));
+        let label = Block::stack_vertically(label_lines, 2.0, Align::Start);
+
+        let [left, right] = [
+            [bar.unwrap_or_default(), label],
+            [value, badge.unwrap_or_default()],
+        ]
+        .map(|parts| Block::stack_horizontally(parts, metrics.gap, Align::Center));
+        Block::justify_pair(left, right, width)
     }
 
-    fn build_label(&self, fonts: &mut Fonts, metrics: &RowMetrics, max_width: f32) -> Block {
+    fn shape_label(&self, fonts: &mut Fonts, metrics: &RowMetrics) -> [Text; 2] {
         let label_style = create_style(Typeface::Label, metrics.label_size, Color::TEXT);
         let detail_style =
             create_style(Typeface::Body, metrics.detail_size, self.label_detail_color);
-        let lines = [
-            Text::shape(fonts, self.label, label_style).fit_width(max_width),
-            Text::shape(fonts, self.label_detail, detail_style).fit_width(max_width),
-        ];
-        Block::stack_vertically(lines, 2.0, Align::Start)
+        [
+            Text::shape(fonts, self.label, label_style),
+            Text::shape(fonts, self.label_detail, detail_style),
+        ]
     }
 
     fn build_value(&self, fonts: &mut Fonts, metrics: &RowMetrics, max_width: f32) -> Block {
@@ -98,11 +106,12 @@ impl TableRow<'_> {
             create_style(Typeface::Body, metrics.detail_size, Color::MUTED).with_align(Align::End);
         let (number, unit) = split_pace_unit(self.value);
         let unit = Text::shape(fonts, unit, detail_style).to_line();
-        let number = Text::shape(fonts, number, number_style).fit_width(max_width - unit.width);
+        let number =
+            Text::shape(fonts, number, number_style).fit_width(max_width - unit.width - UNIT_GAP);
         // The padding raises the unit to the number's baseline.
         let unit = unit.with_padding(0.0, number_style.get_descent() - detail_style.get_descent());
         let lines = [
-            Block::stack_horizontally([number, unit], 6.0, Align::End),
+            Block::stack_horizontally([number, unit], UNIT_GAP, Align::End),
             Text::shape(fonts, self.value_detail, detail_style).fit_width(max_width),
         ];
         Block::stack_vertically(lines, 0.0, Align::End)
@@ -135,6 +144,8 @@ fn build_verdict_badge(fonts: &mut Fonts, verdict: Verdict, size: f32) -> Block 
         size / 4.0,
         Align::Center,
     )
-    .center_in(size * 4.75, size * 1.85)
+    .center_in(size * 4.75, (size * 1.85).round())
     .with_background(size, color.blend_over(Color::PANEL, 0.14))
+    // As tall as a label with a detail, so that reps with and without one have equal heights.
+    .with_padding(0.0, size / 2.0)
 }

@@ -6,10 +6,10 @@ use super::panel::{BORDER_WIDTH, INNER_RADIUS, build_divider, build_panel};
 use super::row::{RowMetrics, TableRow};
 use crate::cards::graphics::{Align, Block, Color, Fonts, Text, TextStyle, Typeface};
 
-const MAX_SINGLE_COLUMN_ROWS: usize = 14;
-/// Columns are added until the table's height is at most this multiple of its width.
-/// Messaging apps limit an image's longer side, so a near-square card loses the least detail.
-const MAX_ASPECT_RATIO: f32 = 1.2;
+const MAX_SINGLE_COLUMN_ROWS: usize = 12;
+/// A table of this height-to-width ratio makes a square card. Messaging apps limit an image's
+/// longer side, so a square loses the least detail.
+const TARGET_ASPECT_RATIO: f32 = 0.85;
 const COLUMN_GAP: f32 = 20.0;
 /// The most height that a row gains when the table stretches.
 const MAX_ROW_STRETCH: f32 = 48.0;
@@ -145,15 +145,9 @@ fn build_heading(fonts: &mut Fonts, section: &str, density: &Density) -> Block {
 fn build_columns(fonts: &mut Fonts, rows: &[TableRow]) -> Vec<Vec<Entry>> {
     let entries = build_entries(fonts, rows, &MULTI_COLUMN);
     let heights: Vec<_> = entries.iter().map(Entry::measure_height).collect();
-    let max_height_per_column = MAX_ASPECT_RATIO * (MULTI_COLUMN.column_width + COLUMN_GAP);
-    let column_count = (heights.iter().sum::<f32>() / max_height_per_column)
-        .sqrt()
-        .ceil()
-        .max(2.0);
-
     let mut entries = entries.into_iter();
     let mut columns = Vec::new();
-    for range in split_evenly(&heights, column_count as usize) {
+    for range in split_evenly(&heights, choose_column_count(heights.iter().sum())) {
         let mut column: Vec<_> = entries.by_ref().take(range.len()).collect();
         column[0].heading = rows[range.start]
             .section
@@ -161,6 +155,14 @@ fn build_columns(fonts: &mut Fonts, rows: &[TableRow]) -> Vec<Vec<Entry>> {
         columns.push(column);
     }
     columns
+}
+
+fn choose_column_count(total_height: f32) -> usize {
+    let single_column_ratio = total_height / (MULTI_COLUMN.column_width + COLUMN_GAP);
+    (single_column_ratio / TARGET_ASPECT_RATIO)
+        .sqrt()
+        .round()
+        .max(2.0) as usize
 }
 
 fn measure_column_height(column: &[Entry]) -> f32 {

@@ -4,6 +4,7 @@ use futures_util::future::join_all;
 use serde_json::{Value, json};
 
 use super::fixtures::{build_board_request, build_heat_request, build_pr_request, merge_fields};
+use super::image::request_card;
 use crate::support::{TestServer, assert_error};
 
 /// The JSON pointer of each text field, and its limit in code points.
@@ -74,6 +75,16 @@ async fn request_with_250_rows_is_accepted() {
     let response = server.post_json("/cards", &build_board_request(250)).await;
 
     assert_eq!(response.status(), 200);
+}
+
+#[tokio::test]
+async fn card_of_very_long_rows_is_scaled_down_to_4096_pixels() {
+    let row = json!({ "label": "⸻".repeat(80), "value": "W".repeat(40), "verdict": "hit" });
+    let request = json!({ "type": "session", "title": "Reps", "rows": vec![row; 250] });
+
+    let card = request_card(&TestServer::start().await, &request).await;
+
+    assert_eq!(card.width.max(card.height), 4096);
 }
 
 #[tokio::test]

@@ -4,6 +4,7 @@ use super::fixtures::*;
 use super::image::{assert_card_snapshot, request_card};
 use crate::support::TestServer;
 
+const CARD_TYPES: [&str; 5] = ["board", "paces", "heat", "pr", "session"];
 const LONG_NAME: &str = "Maximiliana Wilhelmina Featherstonehaugh-Cholmondeley Junior";
 
 fn build_board_with_names(names: &[&str], row_count: usize) -> Value {
@@ -217,7 +218,7 @@ async fn every_row_is_drawn_on_every_card_type() {
     const ROW_COUNT: usize = 5;
     let server = TestServer::start().await;
 
-    for card_type in ["board", "paces", "heat", "pr", "session"] {
+    for card_type in CARD_TYPES {
         let request = merge_fields(build_board_request(ROW_COUNT), json!({ "type": card_type }));
         let original = request_card(&server, &request).await;
         for index in 0..ROW_COUNT {
@@ -238,7 +239,7 @@ async fn every_row_is_drawn_on_every_card_type() {
 async fn every_card_type_draws_with_no_rows_and_an_empty_title() {
     let server = TestServer::start().await;
 
-    for card_type in ["board", "paces", "heat", "pr", "session"] {
+    for card_type in CARD_TYPES {
         let card = request_card(&server, &build_minimal_request(card_type, "", json!([]))).await;
 
         assert_eq!(card.width, 1080, "{card_type}");
