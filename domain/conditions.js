@@ -78,3 +78,8 @@ export function refreshConditions(conditions, report) {
   const hour = report.hours.find(({ time }) => time === conditions.forecastHour);
   return hour ? buildFetchedConditions(conditions.source, report, hour) : conditions;
 }
+
+/** The temperature and dew point of `conditions`, or null without conditions. */
+export function getReading(conditions) {
+  return conditions ? { tempF: conditions.tempF, dewF: conditions.dewF } : null;
+}

@@ -1,4 +1,4 @@
-import { number, string } from 'yup';
+import { number, object, string } from 'yup';
 import { MAX_REP_DISTANCE_M, MIN_REP_DISTANCE_M } from './distances.js';
 import { REP_BANDS, ZONES } from './zones.js';
 
@@ -13,3 +13,9 @@ export const zoneSchema = string().oneOf(Object.keys(ZONES));
 export const repBandSchema = string().oneOf(Object.keys(REP_BANDS));
 
 export const repDistanceSchema = number().integer().min(MIN_REP_DISTANCE_M).max(MAX_REP_DISTANCE_M);
+
+export const workoutSchema = object({
+  zone: zoneSchema.required(),
+  repBand: repBandSchema.required(),
+  repDistanceM: repDistanceSchema.required(),
+});

@@ -3,7 +3,9 @@ import { useConditionsStore } from './conditions-store.js';
 import { useCoursesStore } from './courses-store.js';
 import { usePacesStore } from './paces-store.js';
 import { useRosterStore } from './roster-store.js';
+import { useSessionDraftStore } from './session-draft-store.js';
 import { useSettingsStore } from './settings-store.js';
+import { useStopwatchStore } from './stopwatch-store.js';
 import { useStorageStatusStore } from './storage-status-store.js';
 
 const PERSISTED_STORES = [
@@ -12,7 +14,9 @@ const PERSISTED_STORES = [
   useCoursesStore,
   usePacesStore,
   useRosterStore,
+  useSessionDraftStore,
   useSettingsStore,
+  useStopwatchStore,
 ];
 
 export async function hydrateStores() {

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { buildBoardCard } from '../../domain/cards.js';
 import { useBoardRows } from '../../hooks/use-board-rows.js';
 import { useDisplayContext } from '../../hooks/use-display-context.js';
@@ -14,6 +13,7 @@ import { MenuButton } from '../shell/screen-header.jsx';
 import { BoardList } from './board-list.jsx';
 import { BoardNote } from './board-note.jsx';
 import { PrintButton } from './print-button.jsx';
+import { TimeWorkoutButton } from './time-workout-button.jsx';
 
 export function BoardScreen() {
   const athletes = useRosterStore((state) => state.athletes);
@@ -44,13 +44,7 @@ export function BoardScreen() {
       actions={<PrintButton disabled={isEmpty} buildCard={buildCard} />}
       footer={
         <ButtonRow>
-          <Button
-            label="Time workout"
-            icon="timer-play-outline"
-            variant="secondary"
-            disabled={isEmpty}
-            onPress={() => router.push('/stopwatch')}
-          />
+          <TimeWorkoutButton rows={rows} options={options} />
           <Button
             label="Share board"
             icon="share-variant-outline"

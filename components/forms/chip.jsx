@@ -16,7 +16,7 @@ export function Chip({ label, count, icon, role = 'radio', isSelected, className
       onPress={() => onPress()}
     >
       {icon && <Icon name={icon} size={18} tone={tone} />}
-      <AppText variant="label" tone={tone} className="shrink">
+      <AppText variant="label" tone={tone} className="shrink tabular-nums">
         {label}
       </AppText>
       {count !== undefined && (

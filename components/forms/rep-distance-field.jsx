@@ -17,6 +17,10 @@ const NONE_OPTION = { value: null, label: 'None', description: 'Show paces inste
 const CUSTOM_OPTION = { value: 'custom', label: 'Custom…' };
 const RANGE_MESSAGE = `Enter whole meters, from ${MIN_REP_DISTANCE_M} to ${MAX_REP_DISTANCE_M}.`;
 
+export function buildDistanceOption(meters) {
+  return { value: meters, label: formatRepDistance(meters) };
+}
+
 function CustomDistanceForm({ onSubmit }) {
   const formik = useFormik({
     initialValues: { meters: '' },
@@ -50,7 +54,7 @@ export function RepDistanceField({ value, isOptional, onChange }) {
   const distances = new Set(value === null ? REP_DISTANCES_M : [...REP_DISTANCES_M, value]);
   const options = [
     ...(isOptional ? [NONE_OPTION] : []),
-    ...[...distances].map((meters) => ({ value: meters, label: formatRepDistance(meters) })),
+    ...[...distances].map(buildDistanceOption),
     CUSTOM_OPTION,
   ];
 

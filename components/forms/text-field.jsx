@@ -16,13 +16,17 @@ function getBorderClass(error, isFocused) {
   return isFocused ? 'border-accent' : 'border-border';
 }
 
-/** A labelled input with its `error`, or else its `hint`, below. Other props go to the TextInput. */
+/**
+ * A labelled input with its `error`, or else its `hint`, below. `trailing` goes inside the box and
+ * `action` beside it. Other props go to the TextInput.
+ */
 export function TextField({
   label,
   isLabelHidden = false,
   variant = 'text',
   icon,
   trailing,
+  action,
   hint,
   error,
   onBlur,
@@ -39,24 +43,27 @@ export function TextField({
   return (
     <View className="gap-1.5">
       {!isLabelHidden && <AppText variant="label">{label}</AppText>}
-      <View
-        className={`flex-row items-center gap-2 rounded-[12px] border bg-card pl-3.5 ${getBorderClass(error, isFocused)}`}
-      >
-        {icon && <Icon name={icon} />}
-        <TextInput
-          aria-label={label}
-          multiline={variant === 'multiline'}
-          textAlignVertical={variant === 'multiline' ? 'top' : 'center'}
-          keyboardAppearance={scheme}
-          maxFontSizeMultiplier={DEFAULT_MAX_FONT_SCALE}
-          placeholderTextColor={colors.muted}
-          cursorColor={colors.accent}
-          className={`min-w-0 flex-1 pr-2 text-text outline-none ${VARIANT_CLASSES[variant]}`}
-          onFocus={() => setIsFocused(true)}
-          onBlur={handleBlur}
-          {...inputProps}
-        />
-        {trailing}
+      <View className="flex-row gap-2">
+        <View
+          className={`flex-1 flex-row items-center gap-2 rounded-[12px] border bg-card pl-3.5 ${getBorderClass(error, isFocused)}`}
+        >
+          {icon && <Icon name={icon} />}
+          <TextInput
+            aria-label={label}
+            multiline={variant === 'multiline'}
+            textAlignVertical={variant === 'multiline' ? 'top' : 'center'}
+            keyboardAppearance={scheme}
+            maxFontSizeMultiplier={DEFAULT_MAX_FONT_SCALE}
+            placeholderTextColor={colors.muted}
+            cursorColor={colors.accent}
+            className={`min-w-0 flex-1 pr-2 text-text outline-none ${VARIANT_CLASSES[variant]}`}
+            onFocus={() => setIsFocused(true)}
+            onBlur={handleBlur}
+            {...inputProps}
+          />
+          {trailing}
+        </View>
+        {action}
       </View>
       {error || hint ? (
         <AppText variant="caption" tone={error ? 'danger' : 'muted'} aria-live="polite">

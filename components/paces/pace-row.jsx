@@ -21,10 +21,14 @@ export function PaceRow({ title, detail, isDetailEmphasized, band, unit, barOpac
           </AppText>
         </View>
         <View className="max-w-full items-end">
-          <AppText variant="figure" tone={isMuted ? 'muted' : 'text'}>
-            {formatPaceRange(band, unit)}
-            <AppText variant="unit" tone="muted">{` /${unit}`}</AppText>
-          </AppText>
+          <View className="max-w-full flex-row flex-wrap items-baseline justify-end gap-x-1">
+            <AppText variant="figure" tone={isMuted ? 'muted' : 'text'}>
+              {formatPaceRange(band, unit)}
+            </AppText>
+            <AppText variant="caption" tone="muted">
+              /{unit}
+            </AppText>
+          </View>
           <AppText variant="caption" tone="muted">
             {formatSplitRange(band)}
           </AppText>

@@ -4,6 +4,7 @@ import { isReferenceOnly } from '../../domain/heat.js';
 import { useDisplayContext } from '../../hooks/use-display-context.js';
 import { usePacesStore } from '../../store/paces-store.js';
 import { useAthlete } from '../../store/roster-store.js';
+import { useSessionDraftStore } from '../../store/session-draft-store.js';
 import { openSharePreview } from '../../store/share-store.js';
 import { ConditionsChip } from '../conditions/conditions-chip.jsx';
 import { HeatWarning } from '../conditions/heat-warning.jsx';
@@ -33,6 +34,12 @@ export function PacesScreen() {
   const sharePaces = () =>
     openSharePreview(buildPacesCard({ name: athlete?.name, pr, repBand }, display));
 
+  function logSession() {
+    const { draft, updateWorkout } = useSessionDraftStore.getState();
+    if (!draft) updateWorkout({ repBand });
+    router.navigate('/log');
+  }
+
   return (
     <Screen
       leading={<MenuButton />}
@@ -51,7 +58,7 @@ export function PacesScreen() {
             label="Log session"
             icon="timer-outline"
             variant={isReferenceOnly(display.conditions) ? 'secondary' : 'primary'}
-            onPress={() => router.navigate('/log')}
+            onPress={logSession}
           />
         </ButtonRow>
       }

@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import { formatAthleteDetails } from '../../domain/athlete.js';
 import { joinDetails } from '../../domain/text.js';
+import { CheckIcon } from '../forms/check-icon.jsx';
 import { AppText } from '../shared/app-text.jsx';
 import { Avatar } from '../shared/avatar.jsx';
 import { Button } from '../shared/button.jsx';
@@ -74,13 +75,7 @@ export const SelectableAthleteRow = memo(function SelectableAthleteRow({
       title={athlete.name}
       subtitle={formatAthleteDetails(athlete)}
       leading={<Avatar name={athlete.name} />}
-      trailing={
-        <Icon
-          name={isSelected ? 'checkbox-marked-circle' : 'checkbox-blank-circle-outline'}
-          size={26}
-          tone={isSelected ? 'accent' : 'muted'}
-        />
-      }
+      trailing={<CheckIcon isChecked={isSelected} />}
       onPress={() => onToggle(athlete)}
     />
   );

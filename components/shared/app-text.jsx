@@ -16,8 +16,6 @@ const VARIANT_CLASSES = {
   hero: 'font-display text-hero tabular-nums',
   clock: 'font-display text-[76px] leading-[84px] tabular-nums',
   headerTitle: 'font-display text-[21px] leading-[28px]',
-  // Nested in larger text, whose line height it must not override.
-  unit: 'font-body text-[0.8125rem]',
   axis: 'font-body text-[12px] leading-[16px]',
   initials: 'font-strong text-[15px] leading-[20px]',
   wordmark: 'font-wordmark text-[22px] leading-[28px]',

@@ -29,13 +29,14 @@ export function Screen({ title, leading, actions, footer, children }) {
 }
 
 /** The scrolling body of a screen that has no long list. */
-export function ScreenBody({ children }) {
+export function ScreenBody({ children, ...scrollProps }) {
   return (
     <KeyboardAwareScrollView
       bottomOffset={FOCUSED_FIELD_CLEARANCE}
       contentContainerStyle={{ flexGrow: 1 }}
       keyboardDismissMode="interactive"
       keyboardShouldPersistTaps="handled"
+      {...scrollProps}
     >
       <View className="w-full max-w-content grow gap-3 self-center px-4 py-3">{children}</View>
     </KeyboardAwareScrollView>

@@ -16,10 +16,7 @@ export const nativeDevice = {
   sharing,
   TimePicker,
   clipboard: { copyText: Clipboard.setStringAsync, readText: Clipboard.getStringAsync },
-  haptics: {
-    /** @param {'success' | 'warning' | 'error'} type */
-    playFeedback: (type) => Haptics.notificationAsync(type),
-  },
+  haptics: { playImpact: () => Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Heavy) },
   secureStore: {
     getItem: SecureStore.getItemAsync,
     setItem: SecureStore.setItemAsync,

@@ -5,7 +5,7 @@ import {
   MAYA,
   TEAM,
 } from '../../support/fixtures.mjs';
-import { fillField, pressButton } from '../support/actions.mjs';
+import { failRequests, fillField, pressButton } from '../support/actions.mjs';
 
 const storedState = {
   roster: { athletes: TEAM },
@@ -42,6 +42,7 @@ export const SCENARIOS = [
         }),
       },
     },
+    beforeOpen: (page) => failRequests(page, '**/weather?*'),
     expectedText: 'Out of date',
   },
   {

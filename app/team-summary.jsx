@@ -1,0 +1,1 @@
+export { TeamSummaryScreen as default } from '../components/stopwatch/team-summary-screen.jsx';
