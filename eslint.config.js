@@ -33,6 +33,8 @@ module.exports = defineConfig([
       'prefer-const': 'error',
     },
   },
+  // Its packages are installed only to rebuild the gazetteer.
+  { files: ['server/gazetteer/**'], rules: { 'import/no-unresolved': 'off' } },
   {
     files: ['domain/**'],
     rules: {

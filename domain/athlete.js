@@ -7,7 +7,7 @@ import { countCharacters, joinDetails, normalizeLine } from './text.js';
 export const MAX_NAME_LENGTH = 60;
 export const MAX_GROUP_LENGTH = 40;
 
-function createLengthTest(maxLength) {
+export function createLengthTest(maxLength) {
   return {
     name: 'max-characters',
     message: `Use at most ${maxLength} characters.`,

@@ -1,4 +1,5 @@
 const NAME_COLLATOR = new Intl.Collator('en', { numeric: true });
+const MAX_QUOTE_LENGTH = 60;
 
 /** Counts Unicode code points, as the server does. */
 export function countCharacters(text) {
@@ -42,4 +43,11 @@ export function joinDetails(...parts) {
 
 export function capitalizeFirst(text) {
   return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
+/** Quotes user input for a message, shortened if it is long. */
+export function quoteText(text) {
+  const characters = [...normalizeLine(text)];
+  const ellipsis = characters.length > MAX_QUOTE_LENGTH ? '…' : '';
+  return `“${characters.slice(0, MAX_QUOTE_LENGTH).join('')}${ellipsis}”`;
 }

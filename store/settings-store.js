@@ -1,4 +1,4 @@
-import { string } from 'yup';
+import { boolean, string } from 'yup';
 import { PACE_UNITS } from '../domain/pace-format.js';
 import { idSchema } from '../domain/schemas.js';
 import { TEMP_UNITS } from '../domain/temperature.js';
@@ -12,6 +12,7 @@ const RECORD = {
     tempUnit: string().oneOf(TEMP_UNITS),
     theme: string().oneOf(['system', 'light', 'dark']),
     defaultAthleteId: idSchema.nullable(),
+    hasPublishConsent: boolean(),
   },
 };
 
@@ -20,6 +21,7 @@ export const useSettingsStore = createPersistedStore(RECORD, (set) => ({
   tempUnit: 'F',
   theme: 'system',
   defaultAthleteId: null,
+  hasPublishConsent: false,
 
   updateSettings: (changes) => set(changes),
 }));

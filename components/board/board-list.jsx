@@ -2,6 +2,8 @@ import { useCallback } from 'react';
 import { View } from 'react-native';
 import { isReferenceOnly } from '../../domain/heat.js';
 import { useDisplayContext } from '../../hooks/use-display-context.js';
+import { useBoardStore } from '../../store/board-store.js';
+import { ConditionsChip } from '../conditions/conditions-chip.jsx';
 import { Footnote } from '../conditions/footnote.jsx';
 import { HeatWarning } from '../conditions/heat-warning.jsx';
 import { EmptyState } from '../feedback/empty-state.jsx';
@@ -16,8 +18,9 @@ import { BoardRow, PackHeading } from './board-row.jsx';
 // Rows hold no state, so index keys let a new group or order update them instead of remounting.
 const getRowKey = (_row, index) => String(index);
 
-/** The board's controls above its `rows`. `onChange` takes the changed fields of `options`. */
-export function BoardList({ athletes, rows, options, conditionsChip, note, onChange }) {
+/** The board's controls above its `rows`. `note` is an optional element. */
+export function BoardList({ athletes, rows, options, note }) {
+  const updateBoard = useBoardStore((state) => state.updateBoard);
   const { conditions, unit } = useDisplayContext();
   const { repDistanceM, groupFilter, hasPacks } = options;
   const isMuted = isReferenceOnly(conditions);
@@ -42,14 +45,14 @@ export function BoardList({ athletes, rows, options, conditionsChip, note, onCha
       header={
         <>
           <HeatWarning conditions={conditions} />
-          {conditionsChip}
-          <WorkoutFields workout={options} isDistanceOptional onChange={onChange} />
+          <ConditionsChip />
+          <WorkoutFields workout={options} isDistanceOptional onChange={updateBoard} />
           <View className="flex-row gap-2">
             <View className="flex-1 pr-4">
               <GroupFilter
                 athletes={athletes}
                 value={groupFilter}
-                onChange={(group) => onChange({ groupFilter: group })}
+                onChange={(group) => updateBoard({ groupFilter: group })}
               />
             </View>
             <Chip
@@ -57,7 +60,7 @@ export function BoardList({ athletes, rows, options, conditionsChip, note, onCha
               role="checkbox"
               icon={hasPacks ? 'checkbox-marked' : 'checkbox-blank-outline'}
               isSelected={hasPacks}
-              onPress={() => onChange({ hasPacks: !hasPacks })}
+              onPress={() => updateBoard({ hasPacks: !hasPacks })}
             />
           </View>
           {note}
@@ -74,7 +77,7 @@ export function BoardList({ athletes, rows, options, conditionsChip, note, onCha
           <Button
             label="Show everyone"
             variant="secondary"
-            onPress={() => onChange({ groupFilter: null })}
+            onPress={() => updateBoard({ groupFilter: null })}
           />
         </EmptyState>
       }

@@ -4,7 +4,6 @@ import { useDisplayContext } from '../../hooks/use-display-context.js';
 import { useBoardOptions, useBoardStore } from '../../store/board-store.js';
 import { useRosterStore } from '../../store/roster-store.js';
 import { openSharePreview } from '../../store/share-store.js';
-import { ConditionsChip } from '../conditions/conditions-chip.jsx';
 import { EmptyRoster } from '../roster/empty-roster.jsx';
 import { Button } from '../shared/button.jsx';
 import { ButtonRow } from '../shared/button-row.jsx';
@@ -18,7 +17,6 @@ import { TimeWorkoutButton } from './time-workout-button.jsx';
 export function BoardScreen() {
   const athletes = useRosterStore((state) => state.athletes);
   const options = useBoardOptions();
-  const updateBoard = useBoardStore((state) => state.updateBoard);
   const rows = useBoardRows(athletes, options);
   const display = useDisplayContext();
 
@@ -58,9 +56,8 @@ export function BoardScreen() {
         athletes={athletes}
         rows={rows}
         options={options}
-        conditionsChip={<ConditionsChip />}
+
         note={<BoardNote />}
-        onChange={updateBoard}
       />
     </Screen>
   );

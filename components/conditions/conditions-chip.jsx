@@ -67,7 +67,7 @@ function ConditionsRow({ conditions, onPress }) {
 }
 
 /** Shows the current conditions and opens the Conditions sheet. */
-export function ConditionsChip({ canShare = true }) {
+export function ConditionsChip() {
   const conditions = useConditionsStore((state) => state.conditions);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const openSheet = () => setIsSheetOpen(true);
@@ -87,7 +87,7 @@ export function ConditionsChip({ canShare = true }) {
           />
         )}
       </RowGroup>
-      {isSheetOpen && <ConditionsSheet canShare={canShare} onClose={() => setIsSheetOpen(false)} />}
+      {isSheetOpen && <ConditionsSheet onClose={() => setIsSheetOpen(false)} />}
     </>
   );
 }

@@ -1,6 +1,7 @@
 import { createContext, useContext } from 'react';
 import { View } from 'react-native';
 import { buildHeatCard } from '../../domain/cards.js';
+import { useDevice } from '../../providers/services-provider.jsx';
 import { useConditionsStore } from '../../store/conditions-store.js';
 import { useSettingsStore } from '../../store/settings-store.js';
 import { openSharePreview } from '../../store/share-store.js';
@@ -8,11 +9,12 @@ import { Button } from '../shared/button.jsx';
 import { IconButton } from '../shared/icon-button.jsx';
 import { SheetFooter } from '../shared/sheet.jsx';
 
-export const SheetActionsContext = createContext(null);
+export const CloseSheetContext = createContext(null);
 
 /** Adopts or shares the previewed `conditions`. Both actions are disabled while they are null. */
 export function ConditionsFooter({ conditions }) {
-  const { canShare, closeSheet } = useContext(SheetActionsContext);
+  const { sharing } = useDevice();
+  const closeSheet = useContext(CloseSheetContext);
   const setConditions = useConditionsStore((state) => state.setConditions);
   const tempUnit = useSettingsStore((state) => state.tempUnit);
 
@@ -24,7 +26,7 @@ export function ConditionsFooter({ conditions }) {
   return (
     <SheetFooter>
       <View className="flex-row items-center gap-2.5">
-        {canShare && (
+        {sharing && (
           <IconButton
             label="Share the heat"
             icon="share-variant-outline"

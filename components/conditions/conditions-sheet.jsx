@@ -5,7 +5,7 @@ import { useLocationPermission } from '../../hooks/use-location-permission.js';
 import { useConditionsStore } from '../../store/conditions-store.js';
 import { SegmentedControl } from '../forms/segmented-control.jsx';
 import { Sheet } from '../shared/sheet.jsx';
-import { SheetActionsContext } from './conditions-footer.jsx';
+import { CloseSheetContext } from './conditions-footer.jsx';
 import { FailureNotice } from './failure-notice.jsx';
 import { LocationDeniedNotice, LocationPanel } from './location-panel.jsx';
 import { ManualPanel } from './manual-panel.jsx';
@@ -80,12 +80,12 @@ function ConditionsModes() {
   );
 }
 
-export function ConditionsSheet({ canShare, onClose }) {
+export function ConditionsSheet({ onClose }) {
   return (
     <Sheet title="Conditions" isTall onClose={onClose}>
-      <SheetActionsContext value={{ canShare, closeSheet: onClose }}>
+      <CloseSheetContext value={onClose}>
         <ConditionsModes />
-      </SheetActionsContext>
+      </CloseSheetContext>
     </Sheet>
   );
 }

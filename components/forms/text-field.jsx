@@ -11,7 +11,7 @@ const VARIANT_CLASSES = {
   multiline: 'h-32 py-3 font-body text-body',
 };
 
-function getBorderClass(error, isFocused) {
+export function getBorderClass(error, isFocused) {
   if (error) return 'border-danger';
   return isFocused ? 'border-accent' : 'border-border';
 }

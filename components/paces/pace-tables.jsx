@@ -7,7 +7,10 @@ import { describePaceRange, formatPace, formatSplit } from '../../domain/pace-fo
 import { calculateRacePaces, calculateZonePaces } from '../../domain/paces.js';
 import { ZONES } from '../../domain/zones.js';
 import { useDisplayContext } from '../../hooks/use-display-context.js';
+import { usePacesStore } from '../../store/paces-store.js';
+import { ConditionsChip } from '../conditions/conditions-chip.jsx';
 import { Footnote } from '../conditions/footnote.jsx';
+import { HeatWarning } from '../conditions/heat-warning.jsx';
 import { SegmentedControl } from '../forms/segmented-control.jsx';
 import { REP_BAND_OPTIONS } from '../forms/workout-options.js';
 import { RowGroup } from '../shared/card.jsx';
@@ -66,8 +69,10 @@ function RaceRow({ pace, unit, isMuted }) {
   );
 }
 
-/** The rep-length selector and the zone and race paces of `pr` in the current conditions. */
-export function PaceTables({ pr, repBand, onChangeRepBand }) {
+/** The zone and race paces of `pr`, below the conditions and rep length that they depend on. */
+export function PaceTables({ pr }) {
+  const repBand = usePacesStore((state) => state.repBand);
+  const setRepBand = usePacesStore((state) => state.setRepBand);
   const { conditions, unit } = useDisplayContext();
   const [explainedZone, setExplainedZone] = useState(null);
   const isMuted = isReferenceOnly(conditions);
@@ -75,11 +80,13 @@ export function PaceTables({ pr, repBand, onChangeRepBand }) {
 
   return (
     <>
+      <HeatWarning conditions={conditions} />
+      <ConditionsChip />
       <SegmentedControl
         label="Rep length"
         options={REP_BAND_OPTIONS}
         value={repBand}
-        onChange={onChangeRepBand}
+        onChange={setRepBand}
       />
       {isMuted && <SectionHeading>Reference only</SectionHeading>}
       <RowGroup>

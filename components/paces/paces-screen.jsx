@@ -6,8 +6,6 @@ import { usePacesStore } from '../../store/paces-store.js';
 import { useAthlete } from '../../store/roster-store.js';
 import { useSessionDraftStore } from '../../store/session-draft-store.js';
 import { openSharePreview } from '../../store/share-store.js';
-import { ConditionsChip } from '../conditions/conditions-chip.jsx';
-import { HeatWarning } from '../conditions/heat-warning.jsx';
 import { Button } from '../shared/button.jsx';
 import { ButtonRow } from '../shared/button-row.jsx';
 import { IconButton } from '../shared/icon-button.jsx';
@@ -24,7 +22,6 @@ export function PacesScreen() {
   const selfPr = usePacesStore((state) => state.selfPr);
   const trialPr = usePacesStore((state) => state.trialPr);
   const repBand = usePacesStore((state) => state.repBand);
-  const setRepBand = usePacesStore((state) => state.setRepBand);
   const pr = athlete ? (trialPr ?? athlete) : selfPr;
   if (!pr) return <FirstRunScreen />;
 
@@ -66,9 +63,7 @@ export function PacesScreen() {
       <ScreenBody>
         <RunnerHeader athlete={athlete} pr={pr} />
         {athlete && trialPr && <TrialPrNotice athlete={athlete} trialPr={trialPr} />}
-        <HeatWarning conditions={display.conditions} />
-        <ConditionsChip />
-        <PaceTables pr={pr} repBand={repBand} onChangeRepBand={setRepBand} />
+        <PaceTables pr={pr} />
       </ScreenBody>
     </Screen>
   );

@@ -10,7 +10,7 @@ import { Sheet } from '../shared/sheet.jsx';
 
 const MIN_SEARCHABLE_ATHLETE_COUNT = 9;
 
-function buildAthleteOption(athlete) {
+export function buildAthleteOption(athlete) {
   return {
     value: athlete.id,
     label: athlete.name,

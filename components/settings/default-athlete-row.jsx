@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { useDefaultAthlete } from '../../hooks/use-default-athlete.js';
 import { useAthlete } from '../../store/roster-store.js';
 import { AthletePickerSheet } from '../roster/athlete-picker-sheet.jsx';
-import { RowGroup } from '../shared/card.jsx';
 import { Icon } from '../shared/icon.jsx';
 import { IconTile } from '../shared/icon-tile.jsx';
 import { ListRow } from '../shared/list-row.jsx';
@@ -16,15 +15,14 @@ export function DefaultAthleteRow() {
 
   return (
     <>
-      <RowGroup>
-        <ListRow
-          title="Default athlete"
-          subtitle={athlete?.name ?? NONE_OPTION.label}
-          leading={<IconTile icon="star-outline" />}
-          trailing={<Icon name="chevron-right" />}
-          onPress={() => setIsPickerOpen(true)}
-        />
-      </RowGroup>
+      <ListRow
+        title="Default athlete"
+        subtitle={athlete?.name ?? NONE_OPTION.label}
+        leading={<IconTile icon="star-outline" />}
+        trailing={<Icon name="chevron-right" />}
+        onPress={() => setIsPickerOpen(true)}
+      />
+
       {isPickerOpen && (
         <AthletePickerSheet
           title="Default athlete"

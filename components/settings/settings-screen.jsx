@@ -1,45 +1,27 @@
 import Constants from 'expo-constants';
-import { useSettingsStore } from '../../store/settings-store.js';
-import { SegmentedControl } from '../forms/segmented-control.jsx';
-import { PACE_UNIT_OPTIONS, TEMP_UNIT_OPTIONS } from '../forms/unit-options.js';
+import { SignInRow } from '../auth/sign-in-row.jsx';
 import { AppText } from '../shared/app-text.jsx';
-import { Card } from '../shared/card.jsx';
+import { Card, RowGroup } from '../shared/card.jsx';
 import { Screen, ScreenBody } from '../shell/screen.jsx';
 import { MenuButton } from '../shell/screen-header.jsx';
 import { DefaultAthleteRow } from './default-athlete-row.jsx';
 import { QuarantineCard } from './quarantine-card.jsx';
-
-const THEME_OPTIONS = [
-  { value: 'system', label: 'System' },
-  { value: 'light', label: 'Light' },
-  { value: 'dark', label: 'Dark' },
-];
-
-function SettingControl({ name, label, options }) {
-  const value = useSettingsStore((state) => state[name]);
-  const updateSettings = useSettingsStore((state) => state.updateSettings);
-  return (
-    <SegmentedControl
-      label={label}
-      options={options}
-      value={value}
-      onChange={(nextValue) => updateSettings({ [name]: nextValue })}
-    />
-  );
-}
+import { ThemeControl, UnitControls } from './setting-controls.jsx';
 
 export function SettingsScreen() {
   return (
     <Screen title="Settings" leading={<MenuButton />}>
       <ScreenBody>
         <Card icon="ruler" title="Units">
-          <SettingControl name="unit" label="Pace unit" options={PACE_UNIT_OPTIONS} />
-          <SettingControl name="tempUnit" label="Temperature unit" options={TEMP_UNIT_OPTIONS} />
+          <UnitControls />
         </Card>
         <Card icon="theme-light-dark" title="Theme">
-          <SettingControl name="theme" label="Theme" options={THEME_OPTIONS} />
+          <ThemeControl />
         </Card>
-        <DefaultAthleteRow />
+        <RowGroup>
+          <DefaultAthleteRow />
+          <SignInRow />
+        </RowGroup>
         <QuarantineCard />
         <Card icon="heart-pulse" title="Training guidance, not medical advice">
           <AppText variant="paragraph" tone="muted">

@@ -27,6 +27,7 @@ export function Button({
   disabled = false,
   className = '',
   onPress,
+  ...touchableProps
 }) {
   const { boxClass, tone } = VARIANTS[variant];
   const { sizeClass, textVariant } = SIZES[size];
@@ -36,7 +37,8 @@ export function Button({
       aria-busy={isLoading}
       disabled={disabled || isLoading}
       className={`flex-row items-center justify-center gap-2 rounded-full border py-1.5 ${boxClass} ${sizeClass} ${className}`}
-      onPress={() => onPress()}
+      onPress={() => onPress?.()}
+      {...touchableProps}
     >
       {isLoading ? <Spinner tone={tone} /> : icon && <Icon name={icon} tone={tone} />}
       <AppText variant={textVariant} tone={tone} className="shrink text-center">

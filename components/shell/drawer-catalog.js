@@ -6,4 +6,5 @@ export const DRAWER_ENTRIES = [
   { name: 'log', label: 'Log Session', icon: 'timer-outline' },
   { name: 'resources', label: 'Resources', icon: 'book-open-variant' },
   { name: 'settings', label: 'Settings', icon: 'cog-outline' },
+  { name: 'profile', label: 'Profile', icon: 'account-circle-outline', needsSignIn: true },
 ];

@@ -1,5 +1,7 @@
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useProfile } from '../../hooks/use-account.js';
+import { useAuth } from '../../hooks/use-auth.js';
 import { BrandLogo } from '../brand/brand-logo.jsx';
 import { AppText } from '../shared/app-text.jsx';
 import { Icon } from '../shared/icon.jsx';
@@ -26,6 +28,9 @@ function DrawerRow({ label, icon, isActive, onPress }) {
 
 export function DrawerMenu({ state, navigation }) {
   const insets = useSafeAreaInsets();
+  const { isSignedIn } = useAuth();
+  const { data: profile } = useProfile();
+  const entries = DRAWER_ENTRIES.filter(({ needsSignIn }) => isSignedIn || !needsSignIn);
   const activeName = state.routes[state.index].name;
 
   function openEntry(name) {
@@ -42,11 +47,11 @@ export function DrawerMenu({ state, navigation }) {
       <View className="gap-1 border-b border-border px-5 pb-4 pt-6">
         <BrandLogo />
         <AppText variant="caption" tone="muted">
-          Heat-adjusted training paces
+          {profile?.teamName || 'Heat-adjusted training paces'}
         </AppText>
       </View>
       <ScrollView contentContainerClassName="gap-1.5 p-3">
-        {DRAWER_ENTRIES.map(({ name, label, icon }) => (
+        {entries.map(({ name, label, icon }) => (
           <DrawerRow
             key={name}
             label={label}

@@ -1,5 +1,5 @@
 import { nativeDevice } from '../../services/device/index.js';
-import { BrowserTimePicker } from './browser-time-picker.jsx';
+import { BrowserTimePicker } from '../../components/web/browser-time-picker.jsx';
 
 const fetchBlob = async (uri) => (await fetch(uri)).blob();
 

@@ -2,9 +2,12 @@ import { randomUUID } from 'expo-crypto';
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 
-/** Opens the document picker. Resolves to the file's URI, or null if the user cancels. */
-export async function pickFile(mimeTypes) {
-  const { canceled, assets } = await getDocumentAsync({ type: mimeTypes });
+/**
+ * Opens the document picker. Resolves to the file's URI, or null if the user cancels. It has no type
+ * filter, because file providers report CSV and JSON under many MIME types.
+ */
+export async function pickFile() {
+  const { canceled, assets } = await getDocumentAsync();
   return canceled ? null : assets[0].uri;
 }
 

@@ -9,7 +9,13 @@ const DEFAULT_STATES = {
   },
   conditions: { conditions: null, locationReport: null, searchReport: null },
   paces: { selfPr: null, repBand: 'r4_6' },
-  settings: { unit: 'mi', tempUnit: 'F', theme: 'system', defaultAthleteId: null },
+  settings: {
+    unit: 'mi',
+    tempUnit: 'F',
+    theme: 'system',
+    defaultAthleteId: null,
+    hasPublishConsent: false,
+  },
 };
 
 /**

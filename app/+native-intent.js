@@ -1,0 +1,1 @@
+export { redirectSystemPath } from '../services/system-links.js';

@@ -1,0 +1,1 @@
+export { WebRosterScreen as default } from '../../components/web/web-roster-screen.jsx';

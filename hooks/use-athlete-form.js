@@ -1,0 +1,23 @@
+import { useFormik } from 'formik';
+import { athleteSchema } from '../domain/athlete.js';
+import { parsePr } from '../domain/pr.js';
+import { normalizeLine } from '../domain/text.js';
+import { validatePrValues } from './use-pr-form.js';
+
+const TEXT_FIELDS_SCHEMA = athleteSchema.pick(['name', 'group']);
+
+/** A form for an athlete. `onSubmit` takes `{ name, group, prDistance, prSeconds }`. */
+export function useAthleteForm(initialValues, onSubmit) {
+  return useFormik({
+    initialValues: {
+      name: initialValues.name ?? '',
+      group: initialValues.group ?? '',
+      prDistance: initialValues.prDistance ?? '5000m',
+      prTime: initialValues.prTime ?? '',
+    },
+    validationSchema: TEXT_FIELDS_SCHEMA,
+    validate: validatePrValues,
+    onSubmit: ({ name, group, prDistance, prTime }) =>
+      onSubmit({ name: normalizeLine(name), group, ...parsePr(prDistance, prTime).pr }),
+  });
+}
