@@ -39,21 +39,25 @@ impl NameIndex {
         Self { entries, subsets }
     }
 
-    pub fn find_exact(&self, key: &str) -> &[NameEntry] {
-        let tail = &self.entries[self.entries.partition_point(|entry| *entry.key < *key)..];
-        &tail[..tail.iter().take_while(|entry| *entry.key == *key).count()]
+    pub fn find_exact(&self, key: &str) -> impl Iterator<Item = &NameEntry> {
+        self.find_prefixed(key)
+            .take_while(|entry| entry.key.len() == key.len())
     }
 
-    pub fn find_prefixed(&self, prefix: &str) -> &[NameEntry] {
-        find_by_prefix(&self.entries, prefix, |entry| &entry.key)
+    pub fn find_prefixed(&self, prefix: &str) -> impl Iterator<Item = &NameEntry> {
+        find_entries(&self.entries, prefix)
     }
 
-    /// Returns a subset of `find_prefixed` that includes its `MAX_RESULT_COUNT` highest weights.
-    pub fn find_top_prefixed(&self, prefix: &str) -> &[NameEntry] {
-        self.subsets
+    /// Yields a subset of `find_prefixed` that includes its `MAX_RESULT_COUNT` highest weights.
+    pub fn find_top_prefixed(&self, prefix: &str) -> impl Iterator<Item = &NameEntry> {
+        let sufficient_subset = self
+            .subsets
             .iter()
-            .map(|subset| find_by_prefix(subset, prefix, |entry| &entry.key))
-            .find(|entries| entries.len() >= MAX_RESULT_COUNT)
-            .unwrap_or_else(|| self.find_prefixed(prefix))
+            .find(|subset| find_entries(subset, prefix).count() >= MAX_RESULT_COUNT);
+        find_entries(sufficient_subset.unwrap_or(&self.entries), prefix)
     }
+}
+
+fn find_entries<'a>(entries: &'a [NameEntry], prefix: &str) -> impl Iterator<Item = &'a NameEntry> {
+    find_by_prefix(entries, prefix, |entry| &entry.key)
 }

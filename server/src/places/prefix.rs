@@ -1,7 +1,14 @@
 //! Prefix lookup in a sorted slice.
 
-/// Returns the items whose key starts with `prefix`. `items` must be sorted by key.
-pub fn find_by_prefix<'a, T>(items: &'a [T], prefix: &str, get_key: fn(&T) -> &str) -> &'a [T] {
-    let tail = &items[items.partition_point(|item| get_key(item) < prefix)..];
-    &tail[..tail.partition_point(|item| get_key(item).starts_with(prefix))]
+/// Yields the items whose key starts with `prefix`, exact matches first. `items` must be sorted by
+/// key.
+pub fn find_by_prefix<'a, T>(
+    items: &'a [T],
+    prefix: &str,
+    get_key: impl Fn(&T) -> &str,
+) -> impl Iterator<Item = &'a T> {
+    let start = items.partition_point(|item| get_key(item) < prefix);
+    items[start..]
+        .iter()
+        .take_while(move |item| get_key(item).starts_with(prefix))
 }

@@ -65,12 +65,12 @@ impl RegionIndex {
     /// Returns how each region, by index, matches `words`, or `None` if no region does.
     pub fn match_qualifier(&self, words: &[String]) -> Option<Vec<RegionMatch>> {
         let key = words.concat();
-        let entries = find_by_prefix(&self.entries, &key, |entry| &entry.key);
+        let entries: Vec<_> = find_by_prefix(&self.entries, &key, |entry| &entry.key).collect();
         if entries.is_empty() {
             return None;
         }
         let mut matches = vec![RegionMatch::None; self.region_count];
-        for entry in entries {
+        for entry in &entries {
             matches[entry.region_indexes.clone()].fill(RegionMatch::Prefix);
         }
         for entry in entries.iter().take_while(|entry| entry.key == key) {

@@ -125,33 +125,28 @@ impl NameSearch {
 
         let mut candidates = Vec::new();
         for key in &keys {
-            let prefixed_aliases = match key.len() {
-                ..MIN_ALIAS_PREFIX_LENGTH => &[],
-                _ => self.aliases.find_top_prefixed(key),
-            };
-            let entry_lists = [
-                self.names.find_exact(key),
-                self.names.find_top_prefixed(key),
-                self.aliases.find_exact(key),
-                prefixed_aliases,
-            ];
-            let entries = entry_lists.into_iter().flatten();
-            candidates.extend(entries.map(|entry| Candidate::new(Tier::Unqualified, entry, key)));
+            let build_candidate = |entry| Candidate::new(Tier::Unqualified, entry, key);
+            candidates.extend(self.names.find_exact(key).map(build_candidate));
+            candidates.extend(self.names.find_top_prefixed(key).map(build_candidate));
+            candidates.extend(self.aliases.find_exact(key).map(build_candidate));
+            if key.len() >= MIN_ALIAS_PREFIX_LENGTH {
+                candidates.extend(self.aliases.find_top_prefixed(key).map(build_candidate));
+            }
         }
         candidates
     }
 
     /// Returns those of `names`, and of the aliases that equal `key`, that lie in `regions`.
-    fn find_in_regions(
+    fn find_in_regions<'a>(
         &self,
-        names: &[NameEntry],
+        names: impl Iterator<Item = &'a NameEntry>,
         key: &str,
         regions: &[RegionMatch],
     ) -> Vec<Candidate> {
-        let names = names.iter().map(|entry| (entry, *entry.key == *key));
-        let aliases = self.aliases.find_exact(key).iter();
+        let names = names.map(|entry| (entry, *entry.key == *key));
+        let aliases = self.aliases.find_exact(key).map(|entry| (entry, false));
         names
-            .chain(aliases.map(|entry| (entry, false)))
+            .chain(aliases)
             .filter_map(|(entry, is_exact_name)| {
                 let tier = match (regions[entry.place.region_index], is_exact_name) {
                     (RegionMatch::Exact, true) => Tier::NameInRegion,

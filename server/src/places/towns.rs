@@ -30,7 +30,10 @@ impl TownIndex {
         let covering_town = nearby_towns
             .iter()
             .filter(|town| town.covers_position())
-            .min_by(|a, b| a.relative_distance().total_cmp(&b.relative_distance()));
+            .min_by(|a, b| {
+                a.get_relative_distance()
+                    .total_cmp(&b.get_relative_distance())
+            });
         let nearest_town = nearby_towns
             .iter()
             .min_by(|a, b| a.distance_km.total_cmp(&b.distance_km));
@@ -61,14 +64,14 @@ struct NearbyTown {
 
 impl NearbyTown {
     fn covers_position(&self) -> bool {
-        self.distance_km <= self.radius_km().max(MIN_RADIUS_KM)
+        self.distance_km <= self.estimate_radius_km().max(MIN_RADIUS_KM)
     }
 
-    fn relative_distance(&self) -> f64 {
-        self.distance_km / self.radius_km()
+    fn get_relative_distance(&self) -> f64 {
+        self.distance_km / self.estimate_radius_km()
     }
 
-    fn radius_km(&self) -> f64 {
+    fn estimate_radius_km(&self) -> f64 {
         let population = self.place.population.max(MIN_POPULATION);
         RADIUS_KM_PER_SQRT_POPULATION * f64::from(population).sqrt()
     }

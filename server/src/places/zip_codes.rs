@@ -23,7 +23,7 @@ impl ZipCodeIndex {
             return Vec::new();
         };
         let zip_codes = find_by_prefix(&self.zip_codes, prefix, |zip_code| zip_code.code);
-        take_distinct(zip_codes.iter().map(|zip_code| PlaceMatch {
+        take_distinct(zip_codes.map(|zip_code| PlaceMatch {
             name: self.places[zip_code.place_index].format_label(),
             lat: zip_code.lat,
             lon: zip_code.lon,
