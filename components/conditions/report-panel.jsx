@@ -51,7 +51,7 @@ export function ReportPanel({ source, report, failure, isFetching, retryFetch, p
   }
 
   const hours = source === 'now' ? [] : listUpcomingHours(report.hours, nowMs);
-  const defaultHour = source === 'forecast' ? (hours[1] ?? hours[0]) : undefined;
+  const defaultHour = source === 'forecast' ? hours[0] : undefined;
   const selectedHour = hours.find(({ time }) => time === selectedTime) ?? defaultHour;
   const conditions = buildFetchedConditions(source, report, selectedHour);
   const updateLabel = isFetching ? 'updating…' : `updated ${formatAge(report.fetchedAt, nowMs)}`;

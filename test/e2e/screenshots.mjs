@@ -8,12 +8,14 @@ const LAYOUTS = [
   { name: '320', width: 320, height: 548, textScale: 1 },
   { name: '390-large-text', width: 390, height: 763, textScale: 2 },
 ];
+const LAPTOP_LAYOUT = { name: 'laptop', width: 1280, height: 760, textScale: 1 };
 const LAYOUT_DELAY_MS = 150;
 
 for (const scenario of SCENARIOS) {
   test(scenario.name, async ({ page }) => {
     await openScenario(page, scenario);
-    for (const { name, width, height, textScale } of LAYOUTS) {
+    const layouts = scenario.name.startsWith('web-') ? [...LAYOUTS, LAPTOP_LAYOUT] : LAYOUTS;
+    for (const { name, width, height, textScale } of layouts) {
       await page.setViewportSize({ width, height });
       await setTextScale(page, textScale);
       await page.waitForTimeout(LAYOUT_DELAY_MS);

@@ -88,3 +88,22 @@ export function buildAustinConditions(fields) {
     ...fields,
   });
 }
+
+/** Maya's Sub-T range for 4–6 min reps at a score of 152. */
+const SESSION_BAND = { fastSecPerMile: 399.51834291750324, slowSecPerMile: 411.04291050166205 };
+
+export function buildSavedSession(index, fields) {
+  return {
+    id: buildId(1_000_000 + index),
+    date: new Date(Date.parse(TIMESTAMP) + index * 600_000).toISOString(),
+    athleteId: MAYA.id,
+    athleteName: MAYA.name,
+    zone: 'SubT',
+    repBand: 'r4_6',
+    repDistanceM: 1200,
+    band: SESSION_BAND,
+    conditions: { tempF: 84, dewF: 68 },
+    repSeconds: [294.8, 300.2, 302.9, 305.1, 310.4],
+    ...fields,
+  };
+}

@@ -1,3 +1,7 @@
+import { encodeSession } from '../../domain/session-tuple.js';
+
+const PAGE_SESSION_COUNT = 100;
+
 const DEFAULT_STATES = {
   board: {
     zone: 'SubT',
@@ -29,4 +33,15 @@ export function buildStorageEntries(storedState) {
       ? state
       : JSON.stringify({ version: 1, state: { ...DEFAULT_STATES[name], ...state } }),
   ]);
+}
+
+/** The part of a stored state that holds `sessions`, oldest first. */
+export function buildSessionPages(sessions) {
+  const pages = {};
+  sessions.forEach((session, index) => {
+    const name = `sessions/${Math.floor(index / PAGE_SESSION_COUNT)}`;
+    pages[name] ??= { sessions: [] };
+    pages[name].sessions.push(encodeSession(session));
+  });
+  return pages;
 }

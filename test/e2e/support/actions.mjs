@@ -56,3 +56,16 @@ export async function setOffline(page) {
   // NetInfo listens to this event, which Chromium's network emulation does not always dispatch.
   await page.evaluate(() => navigator.connection.dispatchEvent(new Event('change')));
 }
+
+export async function pasteCells(page, text) {
+  await page.evaluate((value) => navigator.clipboard.writeText(value), text);
+  await pressButton(page, 'Paste cells');
+}
+
+export async function chooseFile(page, { name, buffer }) {
+  const [fileChooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    pressButton(page, 'Choose file'),
+  ]);
+  await fileChooser.setFiles({ name, buffer, mimeType: 'application/octet-stream' });
+}
