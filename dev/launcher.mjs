@@ -1,13 +1,8 @@
 import { networkInterfaces } from 'node:os';
 import path from 'node:path';
 import { execa } from 'execa';
-import {
-  buildServer,
-  DATABASE_URL,
-  exportApp,
-  REPOSITORY_ROOT,
-  startServer,
-} from './local-server.mjs';
+import { exportApp } from './app-export.mjs';
+import { buildServer, DATABASE_URL, REPOSITORY_ROOT, startServer } from './local-server.mjs';
 import { SAMPLE_WEATHER_ATTRIBUTION, startSampleWeather } from './sample-weather.mjs';
 import { startSmtpSink } from './smtp-sink.mjs';
 

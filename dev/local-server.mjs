@@ -30,25 +30,6 @@ export async function buildServer({ isRelease = false } = {}) {
   return path.join(targetDirectory, isRelease ? 'release' : 'debug', 'dewsplit-server');
 }
 
-/** Exports the Expo project at `projectRoot` for the server at `apiUrl`. */
-export function exportApp({
-  projectRoot = REPOSITORY_ROOT,
-  platform = 'web',
-  apiUrl,
-  outputDirectory,
-  flags = [],
-}) {
-  return execa(
-    'expo',
-    ['export', '--platform', platform, '--output-dir', outputDirectory, ...flags],
-    {
-      cwd: projectRoot,
-      preferLocal: true,
-      env: { EXPO_PUBLIC_API_URL: apiUrl, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
-    },
-  );
-}
-
 function isHealthy(port) {
   return fetch(`http://127.0.0.1:${port}/health`).then(
     (response) => response.ok,

@@ -38,7 +38,7 @@ export function RepField({ form, ...fieldProps }) {
     <TextField
       placeholder="m:ss.t or seconds"
       keyboardType="decimal-pad"
-      submitBehavior="submit"
+      blurOnSubmit={false}
       maxLength={12}
       value={formik.values.text}
       error={formik.errors.text}

@@ -8,7 +8,7 @@ import {
   TEAM,
 } from '../../support/fixtures.mjs';
 import { buildSessionPages } from '../../support/stored-state.mjs';
-import { fillField, pressButton, selectOption } from '../support/actions.mjs';
+import { fillField, pressButton, pressPackButton } from '../support/actions.mjs';
 
 const savedSession = buildSavedSession(0);
 const workout = { zone: 'SubT', repBand: 'r4_6', repDistanceM: 1200 };
@@ -37,18 +37,13 @@ const historyState = buildSessionPages(
 /** Leaves pack 1 resting, pack 2 partly finished and pack 3 running. */
 async function timeReps(page) {
   const startMs = Date.now();
-  const pressAt = async (seconds, packName, buttonName) => {
-    await page.clock.setFixedTime(startMs + seconds * 1000);
-    await selectOption(page, new RegExp(`^${packName}`));
-    await pressButton(page, buttonName);
-  };
   await pressButton(page, 'Time workout');
-  await pressAt(0, 'Pack 1', 'Start rep 1');
-  await pressAt(0, 'Pack 2', 'Start rep 1');
-  await pressAt(30, 'Pack 3', 'Start rep 1');
-  await pressAt(276, 'Pack 1', 'Finish pack');
-  await pressAt(297.1, 'Pack 2', 'Finish Sam Whitaker');
-  await pressAt(299.8, 'Pack 2', 'Finish Maya Okafor');
+  await pressPackButton(page, startMs, 1, 'Start rep 1');
+  await pressPackButton(page, startMs, 2, 'Start rep 1');
+  await pressPackButton(page, startMs + 30_000, 3, 'Start rep 1');
+  await pressPackButton(page, startMs + 276_000, 1, 'Finish pack');
+  await pressPackButton(page, startMs + 297_100, 2, 'Finish Sam Whitaker');
+  await pressPackButton(page, startMs + 299_800, 2, 'Finish Maya Okafor');
   await page.clock.setFixedTime(startMs + 304_600);
 }
 

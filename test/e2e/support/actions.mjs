@@ -3,10 +3,12 @@ import { buildStorageEntries } from '../../support/stored-state.mjs';
 
 /** Opens `url` with `storedState` on the device. A reload keeps what the app stored since. */
 export async function openApp(page, url = '/', storedState = {}) {
-  await page.addInitScript((entries) => {
-    if (localStorage.length === 0)
-      entries.forEach(([key, text]) => localStorage.setItem(key, text));
-  }, buildStorageEntries(storedState));
+  // Any document of the app's origin gives access to its storage without starting the app.
+  await page.goto('/metadata.json');
+  await page.evaluate(
+    (entries) => entries.forEach(([key, text]) => localStorage.setItem(key, text)),
+    buildStorageEntries(storedState),
+  );
   await page.goto(url);
   await page.getByRole('main').first().waitFor();
 }
@@ -33,13 +35,21 @@ export async function openDrawerEntry(page, name) {
   await page.getByRole('link', { name, exact: true }).click();
 }
 
-/** Presses `buttonName` and resolves to the file that it hands to the share sheet's stand-in. */
-export async function captureSharedFile(page, buttonName) {
-  const [download] = await Promise.all([
-    page.waitForEvent('download'),
-    pressButton(page, buttonName),
-  ]);
+export async function captureDownload(page, control) {
+  const [download] = await Promise.all([page.waitForEvent('download'), control.click()]);
   return { name: download.suggestedFilename(), buffer: await readFile(await download.path()) };
+}
+
+/** Presses `buttonName` and resolves to the file that it hands to the share sheet's stand-in. */
+export function captureSharedFile(page, buttonName) {
+  return captureDownload(page, getButton(page, buttonName));
+}
+
+/** On the stopwatch, presses a button of pack `packNumber` with the clock fixed at `timeMs`. */
+export async function pressPackButton(page, timeMs, packNumber, buttonName) {
+  await page.clock.setFixedTime(timeMs);
+  await selectOption(page, new RegExp(`^Pack ${packNumber}\\b`));
+  await pressButton(page, buttonName);
 }
 
 /** Makes requests that match `urlPattern` stay pending. */

@@ -1,10 +1,10 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import sirv from 'sirv';
+import { exportApp } from '../../../dev/app-export.mjs';
 import { startHttpServer } from '../../../dev/http-server.mjs';
 import {
   buildServer,
-  exportApp,
   getDatabaseUrl,
   REPOSITORY_ROOT,
   startServer,
