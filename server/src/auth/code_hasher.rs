@@ -3,8 +3,8 @@
 use std::sync::Arc;
 use std::time::Duration;
 
-use argon2::Argon2;
 use argon2::password_hash::{Error, PasswordHasher, PasswordVerifier};
+use argon2::{Argon2, Params};
 use axum::http::StatusCode;
 use tokio::sync::Semaphore;
 use tokio::task::spawn_blocking;
@@ -12,7 +12,14 @@ use tokio::time::timeout;
 
 use crate::error::{ApiError, ApiResult};
 
-/// Each hash occupies one core and 19 MiB.
+/// OWASP's 46 MiB, one-pass configuration. glibc returns a block of this size to the operating
+/// system, whereas it retains the default 19 MiB in every thread that has computed a hash.
+const PARAMS: Params = match Params::new(46 * 1024, 1, 1, None) {
+    Ok(params) => params,
+    Err(_) => panic!("invalid Argon2 parameters"),
+};
+
+/// Each hash occupies one core and the memory of `PARAMS`.
 const MAX_CONCURRENT_HASHES: usize = 2;
 const QUEUE_TIMEOUT: Duration = Duration::from_secs(2);
 
@@ -36,14 +43,16 @@ impl CodeHasher {
 
     pub async fn hash_code(&self, code: String) -> ApiResult<String> {
         let result = self
-            .run_job(move || Argon2::default().hash_password(code.as_bytes()))
+            .run_job(move || Argon2::from(PARAMS).hash_password(code.as_bytes()))
             .await?;
         Ok(result.map_err(ApiError::internal)?.to_string())
     }
 
     pub async fn verify_code(&self, code: String, code_hash: String) -> ApiResult<bool> {
         let result = self
-            .run_job(move || Argon2::default().verify_password(code.as_bytes(), code_hash.as_str()))
+            .run_job(move || {
+                Argon2::from(PARAMS).verify_password(code.as_bytes(), code_hash.as_str())
+            })
             .await?;
         match result {
             Ok(()) => Ok(true),
