@@ -6,6 +6,7 @@ use std::path::PathBuf;
 use anyhow::Context;
 use axum::extract::{Request, State};
 use axum::http::{StatusCode, header};
+use axum::middleware::map_response;
 use axum::response::{Html, IntoResponse, Response};
 use axum::routing::get;
 use tower_http::compression::{CompressionLayer, CompressionLevel};
@@ -68,10 +69,18 @@ pub fn build_static_router(config: &Config) -> OpenApiRouter {
     let build_route = |cache_control| {
         get(async move |State(files), request| serve_file(files, request, cache_control).await)
     };
+    // iOS and Android read these files before they open roster links in the app.
+    let app_link_route =
+        build_route(CACHE_ONE_DAY).route_layer(map_response(set_json_content_type));
     OpenApiRouter::new()
         .route("/_expo/{*path}", build_route(CACHE_IMMUTABLE))
         .route("/assets/{*path}", build_route(CACHE_IMMUTABLE))
         .route("/favicon.ico", build_route(CACHE_ONE_DAY))
+        .route(
+            "/.well-known/apple-app-site-association",
+            app_link_route.clone(),
+        )
+        .route("/.well-known/assetlinks.json", app_link_route)
         .route_layer(CompressionLayer::new().quality(GZIP_LEVEL))
         .with_state(files)
 }
@@ -92,4 +101,8 @@ async fn serve_file(
             _ => Err(ApiError::internal(error)),
         },
     }
+}
+
+async fn set_json_content_type(response: Response) -> impl IntoResponse {
+    ([(header::CONTENT_TYPE, "application/json")], response)
 }

@@ -82,6 +82,21 @@ async fn static_file_is_compressed_for_a_client_that_accepts_gzip() {
 }
 
 #[tokio::test]
+async fn app_link_files_are_served_as_json() {
+    let server = start_server().await;
+
+    for path in [
+        "/.well-known/apple-app-site-association",
+        "/.well-known/assetlinks.json",
+    ] {
+        let response = server.get(path).await;
+
+        assert_eq!(response.headers()["content-type"], "application/json");
+        assert_eq!(response.text().await.unwrap(), read_fixture(path));
+    }
+}
+
+#[tokio::test]
 async fn path_that_is_not_a_static_file_is_an_uncached_404() {
     let server = start_server().await;
     let overlong_path = format!("/assets/{}", "a".repeat(300));
