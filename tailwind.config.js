@@ -22,6 +22,8 @@ module.exports = {
       transparent: 'transparent',
       ...mapValues(PALETTES.light, (_, name) => `var(--color-${name})`),
     },
+    // The smallest phones drop decoration to keep their rows on one line.
+    screens: { narrow: { max: '359px' } },
     fontFamily: FONT_FAMILIES,
     // Text is in rem and spacing in pixels, so a browser's text size scales text alone, as a
     // phone's does.

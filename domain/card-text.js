@@ -17,7 +17,7 @@ const joinLines = (...lines) => lines.filter(Boolean).join('\n');
 
 function formatRow({ label, value, verdict, detail }) {
   const details = joinDetails(verdict, detail);
-  return details ? `${label}: ${value} (${details})` : `${label}: ${value}`;
+  return joinLines(`${label}: ${value}`, details && `    ${details}`);
 }
 
 /** Formats the content of a card as plain text for a message. */

@@ -1,6 +1,7 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { format } from 'date-fns/format';
+import { isThisYear } from 'date-fns/isThisYear';
 import { MS_PER_HOUR } from './forecast.js';
 import { calculateHeat } from './heat.js';
 import { formatDegrees } from './temperature.js';
@@ -49,9 +50,9 @@ export function formatForecastHour(time, nowMs) {
   return `${day} ${clockHour}${isRepeatedHour ? ' (after clock change)' : ''}`;
 }
 
-/** Formats "Tue, Jul 14". */
+/** Formats "Tue, Jul 14", or "Jul 14, 2026" in another year. */
 export function formatDay(timestamp) {
-  return format(timestamp, 'EEE, MMM d');
+  return format(timestamp, isThisYear(timestamp) ? 'EEE, MMM d' : 'MMM d, yyyy');
 }
 
 export function formatConditionsOrigin({ source, placeName }) {

@@ -18,3 +18,8 @@ export function decodeImportBytes(bytes) {
     );
   }
 }
+
+/** Removes the Markdown fence that a chat app puts around copied text. Line numbers are kept. */
+export function stripCodeFence(text) {
+  return text.replace(/^```\w*$/gm, '');
+}

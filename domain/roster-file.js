@@ -57,12 +57,11 @@ function assertUniqueIds(athletes) {
 
 /** Returns the athletes of the parsed JSON `file`, or throws an ImportError. */
 export function readRosterFile(file) {
-  if (file?.version === undefined)
-    throw new ImportError('This isn’t a Dewsplit roster file: it has no version.');
+  if (typeof file?.version !== 'number')
+    throw new ImportError('This isn’t a Dewsplit roster file: it has no version number.');
   if (file.version !== ROSTER_FILE_VERSION) {
-    const version = quoteText(JSON.stringify(file.version));
     throw new ImportError(
-      `The file’s version is ${version}, and this Dewsplit reads version ${ROSTER_FILE_VERSION}. Check for an app update.`,
+      `The file’s version is ${file.version}, and this Dewsplit reads version ${ROSTER_FILE_VERSION}. Check for an app update.`,
     );
   }
   if (!Array.isArray(file.athletes)) throw new ImportError('The file has no list of athletes.');
@@ -77,6 +76,11 @@ export function readRosterFile(file) {
   return athletes;
 }
 
+/** RFC 3339 allows a space between the date and the time. */
+function normalizeTimestamp(key, value) {
+  return key.endsWith('At') && typeof value === 'string' ? value.replace(' ', 'T') : value;
+}
+
 export function isJsonText(text) {
   return /^\s*(\{|\[\s*\{)/.test(text);
 }
@@ -86,7 +90,7 @@ export function parseRosterFile(text) {
   let file;
   try {
     // `trim` also removes a byte-order mark.
-    file = JSON.parse(text.trim());
+    file = JSON.parse(text.trim(), normalizeTimestamp);
   } catch {
     throw new ImportError('The roster file is cut short or isn’t valid JSON. Export it again.');
   }

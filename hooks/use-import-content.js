@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { assertImportSize, decodeImportBytes } from '../domain/import-input.js';
+import { assertImportSize, decodeImportBytes, stripCodeFence } from '../domain/import-input.js';
 import { isJsonText, parseRosterFile } from '../domain/roster-file.js';
 import { useApi, useDevice } from '../providers/services-provider.jsx';
 import { fetchPublishedAthletes } from '../services/rosters.js';
@@ -19,7 +19,7 @@ export function useImportContent(source, sequenceNumber) {
     gcTime: 0,
     async queryFn() {
       if (source.slug) return { athletes: await fetchPublishedAthletes(api, source.slug) };
-      const text = source.text ?? (await readFileText(files, source.fileUri));
+      const text = stripCodeFence(source.text ?? (await readFileText(files, source.fileUri)));
       assertImportSize(text.length);
       return isJsonText(text) ? { athletes: parseRosterFile(text) } : { tableText: text };
     },

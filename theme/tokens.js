@@ -53,7 +53,7 @@ const LIGHT_COLORS = {
 function addSoftColors(colors) {
   const softEntries = ['cold', 'mild', 'warm', 'hot', 'danger'].map((name) => [
     `${name}Soft`,
-    `${colors[name]}${SOFT_ALPHA_HEX}`,
+    colors[`${name}Fill`] + SOFT_ALPHA_HEX,
   ]);
   return { ...colors, ...Object.fromEntries(softEntries) };
 }

@@ -81,7 +81,7 @@ describe('roster file', () => {
   });
 
   test.each([
-    ['another version', '{"version":2,"athletes":[]}', /version is “2”/],
+    ['another version', '{"version":2,"athletes":[]}', /version is 2/],
     [
       'a PR out of range',
       buildFileText([{ ...ELI, prSeconds: 60 }]),

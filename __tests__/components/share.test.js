@@ -41,7 +41,7 @@ test('an unreachable server offers the rows as plain text', async () => {
 
   await pressButton('Share as text');
   expect(device.sharing.shareText).toHaveBeenCalledWith(
-    expect.stringContaining('Maya Okafor: 6:40–6:51 /mi (99.3–102.2 s /400 m)'),
+    expect.stringContaining('Maya Okafor: 6:40–6:51 /mi\n    99.3–102.2 s /400 m'),
   );
 });
 

@@ -22,10 +22,14 @@ const BOARD = {
 function buildCard(athletes, conditions, note = BOARD.note) {
   const rows = buildBoardRows(athletes, BOARD, conditions);
   return buildBoardCard(
-    { board: { ...BOARD, note }, rows, date: new Date('2026-07-14T16:00') },
+    { board: { ...BOARD, note }, rows, date: new Date() },
     { conditions, unit: 'mi', tempUnit: 'F' },
   );
 }
+
+beforeEach(() => {
+  jest.useFakeTimers({ now: new Date('2026-07-14T16:00') });
+});
 
 test('equal paces are ordered by name', () => {
   const athletes = ['Zoe', 'Émile', 'adam'].map((name, index) =>
@@ -54,10 +58,12 @@ test('the plain text holds every part of the card', () => {
     'Bring water',
     '',
     'Pack 1',
-    'Eli Navarro: 4:30–4:38 (6:02–6:13 /mi · 90.1–92.7 s /400 m)',
+    'Eli Navarro: 4:30–4:38',
+    '    6:02–6:13 /mi · 90.1–92.7 s /400 m',
     '',
     'Pack 2',
-    'Maya Okafor: 4:58–5:06 (6:40–6:51 /mi · 99.3–102.2 s /400 m)',
+    'Maya Okafor: 4:58–5:06',
+    '    6:40–6:51 /mi · 99.3–102.2 s /400 m',
     '',
     'Sample weather',
     'Dewsplit · Training guidance, not medical advice.',

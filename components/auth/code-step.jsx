@@ -7,6 +7,7 @@ import { useApi } from '../../providers/services-provider.jsx';
 import { verifySignInCode } from '../../services/auth.js';
 import { navigateBack } from '../../services/navigation.js';
 import { showSuccessToast } from '../../services/toast.js';
+import { AppText } from '../shared/app-text.jsx';
 import { Button } from '../shared/button.jsx';
 import { ButtonRow } from '../shared/button-row.jsx';
 import { Intro } from '../shared/intro.jsx';
@@ -17,15 +18,12 @@ import { getSignInMessage } from './sign-in-messages.js';
 
 function ResendButton({ resendTimeMs, ...buttonProps }) {
   const remainingSeconds = Math.ceil((resendTimeMs - useNow(1000)) / 1000);
-  const isWaiting = remainingSeconds > 0;
+  if (remainingSeconds <= 0)
+    return <Button label="Send a new code" size="small" variant="accent" {...buttonProps} />;
   return (
-    <Button
-      label={isWaiting ? `Resend in ${formatDuration(remainingSeconds)}` : 'Send a new code'}
-      size="small"
-      variant="accent"
-      disabled={isWaiting}
-      {...buttonProps}
-    />
+    <AppText variant="control" tone="muted" className="py-[13px] text-center tabular-nums">
+      Resend in {formatDuration(remainingSeconds)}
+    </AppText>
   );
 }
 

@@ -13,6 +13,7 @@ import { GroupFilter } from '../roster/group-filter.jsx';
 import { Button } from '../shared/button.jsx';
 import { CardList } from '../shared/card-list.jsx';
 import { SectionHeading } from '../shared/section-heading.jsx';
+import { TextColumn } from '../shared/text-column.jsx';
 import { BoardRow, PackHeading } from './board-row.jsx';
 
 // Rows hold no state, so index keys let a new group or order update them instead of remounting.
@@ -47,14 +48,13 @@ export function BoardList({ athletes, rows, options, note }) {
           <HeatWarning conditions={conditions} />
           <ConditionsChip />
           <WorkoutFields workout={options} isDistanceOptional onChange={updateBoard} />
-          <View className="flex-row gap-2">
-            <View className="flex-1 pr-4">
-              <GroupFilter
-                athletes={athletes}
-                value={groupFilter}
-                onChange={(group) => updateBoard({ groupFilter: group })}
-              />
-            </View>
+          <GroupFilter
+            athletes={athletes}
+            value={groupFilter}
+            onChange={(group) => updateBoard({ groupFilter: group })}
+          />
+          <View className="flex-row flex-wrap items-center gap-2">
+            {note && <TextColumn>{note}</TextColumn>}
             <Chip
               label="Packs"
               role="checkbox"
@@ -63,7 +63,6 @@ export function BoardList({ athletes, rows, options, note }) {
               onPress={() => updateBoard({ hasPacks: !hasPacks })}
             />
           </View>
-          {note}
           {isMuted && <SectionHeading>Reference only</SectionHeading>}
         </>
       }

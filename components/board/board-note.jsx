@@ -35,7 +35,7 @@ export function BoardNote() {
     <>
       <Touchable
         label={note ? `Edit note: ${note}` : 'Add a note'}
-        className="flex-row items-center gap-2 rounded-[12px] bg-tint px-3 py-2"
+        className="flex-row items-center gap-2 rounded-[12px] bg-tint px-3 py-1.5"
         onPress={() => setIsEditing(true)}
       >
         <Icon name="note-edit-outline" tone="accent" />

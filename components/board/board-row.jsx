@@ -4,6 +4,7 @@ import { formatBoardCells } from '../../domain/board.js';
 import { formatRepDistance } from '../../domain/distances.js';
 import { describePaceRange } from '../../domain/pace-format.js';
 import { AppText } from '../shared/app-text.jsx';
+import { TextColumn } from '../shared/text-column.jsx';
 
 export function PackHeading({ packNumber, repDistanceM }) {
   return (
@@ -32,12 +33,12 @@ export const BoardRow = memo(function BoardRow({ row, repDistanceM, unit, isMute
       aria-label={`${athlete.name}, ${target}${describePaceRange(band, unit)}`}
       className="flex-row flex-wrap items-center gap-x-2 px-3.5 py-1.5"
     >
-      <View className="shrink grow basis-[8rem]">
+      <TextColumn>
         <AppText variant="bodyStrong">{athlete.name}</AppText>
         <AppText variant="caption" tone="muted">
           {detail}
         </AppText>
-      </View>
+      </TextColumn>
       <AppText variant="title" tone={isMuted ? 'muted' : 'text'}>
         {value}
       </AppText>

@@ -41,11 +41,13 @@ function ConditionsRow({ conditions, onPress }) {
       className="min-h-14 flex-row items-center py-2 pl-3 pr-1.5"
       onPress={onPress}
     >
-      <IconTile
-        icon={outdatedLabel ? 'clock-alert-outline' : LEVEL_ICONS[level]}
-        tone={outdatedLabel ? 'muted' : level}
-      />
-      <View className="flex-1 pl-3">
+      <View className="pr-3 narrow:hidden">
+        <IconTile
+          icon={outdatedLabel ? 'clock-alert-outline' : LEVEL_ICONS[level]}
+          tone={outdatedLabel ? 'muted' : level}
+        />
+      </View>
+      <View className="flex-1">
         <AppText variant="heading">
           {formatReading(conditions, tempUnit)} ·{' '}
           <AppText variant="heading" tone={level}>

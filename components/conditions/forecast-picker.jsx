@@ -33,8 +33,11 @@ function CoolestHourRow({ hour, isSelected, nowMs, onSelect }) {
   );
 }
 
-/** Selects one of `hours`. If `allowsNow`, an undefined hour means the current weather. */
-export function ForecastPicker({ hours, selectedHour, allowsNow, nowMs, onSelect }) {
+/**
+ * Selects one of `hours`. If `allowsNow`, an undefined hour means the current weather. `children`
+ * go below the chart, so that they cannot move it during a drag.
+ */
+export function ForecastPicker({ hours, selectedHour, allowsNow, nowMs, onSelect, children }) {
   const { TimePicker } = useDevice();
   const { scheme } = useTheme();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
@@ -97,6 +100,7 @@ export function ForecastPicker({ hours, selectedHour, allowsNow, nowMs, onSelect
           />
         )}
       </Card>
+      {children}
       {coolestHour && (
         <CoolestHourRow
           hour={coolestHour}

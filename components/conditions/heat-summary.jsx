@@ -1,18 +1,16 @@
 import { View } from 'react-native';
-import { calculateHeat, HEAT_POLICY_SCORE } from '../../domain/heat.js';
+import { calculateHeat } from '../../domain/heat.js';
 import { formatDegrees } from '../../domain/temperature.js';
 import { formatDecimal } from '../../domain/text.js';
 import { useSettingsStore } from '../../store/settings-store.js';
-import { Notice } from '../feedback/notice.jsx';
 import { Spinner } from '../feedback/spinner.jsx';
 import { AppText } from '../shared/app-text.jsx';
 import { Card } from '../shared/card.jsx';
 import { Icon } from '../shared/icon.jsx';
 import { Statistic } from '../shared/statistic.jsx';
 import { HeatGauge } from './heat-gauge.jsx';
-import { HeatWarning } from './heat-warning.jsx';
 
-/** The figures, gauge and warnings of `reading`. Without one, it holds their layout. */
+/** The figures and gauge of `reading`. Without one, it holds their layout. */
 export function HeatSummary({ reading, icon, caption, isLoading = false, action }) {
   const tempUnit = useSettingsStore((state) => state.tempUnit);
   const heat = reading && calculateHeat(reading);
@@ -24,35 +22,26 @@ export function HeatSummary({ reading, icon, caption, isLoading = false, action 
   ];
 
   return (
-    <>
-      <Card>
-        <View className="-mb-1 flex-row items-center gap-1.5">
-          {isLoading ? <Spinner /> : <Icon name={icon} size={18} tone="accent" />}
-          <AppText variant="caption" tone="muted" className="flex-1">
-            {caption}
-          </AppText>
-          {action && <View className="-my-3.5 -mr-3 max-w-[50%]">{action}</View>}
-        </View>
-        <View className="flex-row flex-wrap justify-between gap-2">
-          {statistics.map(({ label, value, tone }) => (
-            <Statistic
-              key={label}
-              variant="statistic"
-              label={label}
-              value={value ?? '––'}
-              tone={value ? tone : 'muted'}
-            />
-          ))}
-        </View>
-        <HeatGauge score={heat?.score} />
-      </Card>
-      <HeatWarning conditions={reading} />
-      {heat?.score > HEAT_POLICY_SCORE && (
-        <Notice
-          variant="warning"
-          message="Follow your school’s or race’s heat policy. This score is not a WBGT reading."
-        />
-      )}
-    </>
+    <Card>
+      <View className="-mb-1 flex-row items-center gap-1.5">
+        {isLoading ? <Spinner /> : <Icon name={icon} size={18} tone="accent" />}
+        <AppText variant="caption" tone="muted" className="flex-1">
+          {caption}
+        </AppText>
+        {action && <View className="-my-3.5 -mr-3 max-w-[50%]">{action}</View>}
+      </View>
+      <View className="flex-row flex-wrap justify-between gap-2">
+        {statistics.map(({ label, value, tone }) => (
+          <Statistic
+            key={label}
+            variant="statistic"
+            label={label}
+            value={value ?? '––'}
+            tone={value ? tone : 'muted'}
+          />
+        ))}
+      </View>
+      <HeatGauge score={heat?.score} />
+    </Card>
   );
 }

@@ -16,6 +16,7 @@ import { AppText } from '../shared/app-text.jsx';
 import { IconButton } from '../shared/icon-button.jsx';
 import { SheetBody } from '../shared/sheet.jsx';
 import { ConditionsFooter } from './conditions-footer.jsx';
+import { HeatAdvice } from './heat-advice.jsx';
 import { HeatSummary } from './heat-summary.jsx';
 import { SlowdownCard } from './slowdown-card.jsx';
 
@@ -105,7 +106,10 @@ export function ManualPanel({ header, onEdit }) {
         />
         <HeatSummary reading={reading} icon="pencil" caption="Entered by hand" />
         {reading ? (
-          <SlowdownCard reading={reading} />
+          <>
+            <HeatAdvice reading={reading} />
+            <SlowdownCard reading={reading} />
+          </>
         ) : (
           <AppText variant="caption" tone="muted" className="text-center">
             Most weather apps list the dew point under humidity.

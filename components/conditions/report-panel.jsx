@@ -10,6 +10,7 @@ import { SheetBody } from '../shared/sheet.jsx';
 import { ConditionsFooter } from './conditions-footer.jsx';
 import { FailureNotice } from './failure-notice.jsx';
 import { ForecastPicker } from './forecast-picker.jsx';
+import { HeatAdvice } from './heat-advice.jsx';
 import { HeatSummary } from './heat-summary.jsx';
 import { ManualPanel } from './manual-panel.jsx';
 import { SlowdownCard } from './slowdown-card.jsx';
@@ -74,9 +75,14 @@ export function ReportPanel({ source, report, failure, isFetching, retryFetch, p
             allowsNow={source === 'search'}
             nowMs={nowMs}
             onSelect={(hour) => setSelectedTime(hour?.time)}
-          />
+          >
+            <HeatAdvice reading={conditions} />
+          </ForecastPicker>
         ) : (
-          <SlowdownCard reading={conditions} />
+          <>
+            <HeatAdvice reading={conditions} />
+            <SlowdownCard reading={conditions} />
+          </>
         )}
         <AppText variant="caption" tone="muted" className="text-center">
           {report.attribution}

@@ -12,7 +12,7 @@ export function Chip({ label, count, icon, role = 'radio', isSelected, className
       role={role}
       label={count === undefined ? label : `${label}, ${count}`}
       aria-checked={isSelected}
-      className={`max-w-full flex-row items-center justify-center gap-1.5 rounded-[22px] border px-3.5 ${stateClass} ${className}`}
+      className={`max-w-full flex-row items-center justify-center gap-1.5 rounded-[22px] border px-3.5 narrow:px-2.5 ${stateClass} ${className}`}
       onPress={() => onPress()}
     >
       {icon && <Icon name={icon} size={18} tone={tone} />}

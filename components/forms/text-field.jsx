@@ -8,7 +8,7 @@ import { Icon } from '../shared/icon.jsx';
 const VARIANT_CLASSES = {
   text: 'min-h-[46px] font-body text-[1rem]',
   figure: 'min-h-[60px] font-display text-[2rem] tabular-nums',
-  multiline: 'h-32 py-3 font-body text-body',
+  multiline: 'h-[8rem] py-3 font-body text-body',
 };
 
 export function getBorderClass(error, isFocused) {

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { formatPaceRange, formatSplitRange } from '../../domain/pace-format.js';
 import { AppText } from '../shared/app-text.jsx';
+import { TextColumn } from '../shared/text-column.jsx';
 
 /** The visual part of a zone or race row. Its parent gives it a role and a one-sentence label. */
 export function PaceRow({ title, detail, isDetailEmphasized, band, unit, barOpacity, isMuted }) {
@@ -11,7 +12,7 @@ export function PaceRow({ title, detail, isDetailEmphasized, band, unit, barOpac
         style={{ opacity: barOpacity }}
       />
       <View className="flex-1 flex-row flex-wrap items-center gap-x-1">
-        <View className="grow basis-[5.5rem]">
+        <TextColumn basis="narrow">
           <AppText variant="bodyStrong">{title}</AppText>
           <AppText
             variant={isDetailEmphasized ? 'captionStrong' : 'caption'}
@@ -19,7 +20,7 @@ export function PaceRow({ title, detail, isDetailEmphasized, band, unit, barOpac
           >
             {detail}
           </AppText>
-        </View>
+        </TextColumn>
         <View className="max-w-full items-end">
           <View className="max-w-full flex-row flex-wrap items-baseline justify-end gap-x-1">
             <AppText variant="figure" tone={isMuted ? 'muted' : 'text'}>

@@ -8,6 +8,7 @@ import { useSettingsStore } from '../../store/settings-store.js';
 import { AppText } from '../shared/app-text.jsx';
 import { Avatar } from '../shared/avatar.jsx';
 import { Icon } from '../shared/icon.jsx';
+import { TextColumn } from '../shared/text-column.jsx';
 import { Touchable } from '../shared/touchable.jsx';
 import { PrSheet } from './pr-sheet.jsx';
 import { RunnerSwitcherSheet } from './runner-switcher-sheet.jsx';
@@ -29,24 +30,26 @@ export function RunnerHeader({ athlete, pr }) {
 
   return (
     <View className="flex-row flex-wrap items-center gap-2">
-      <Touchable
-        label={`${name}, switch athlete`}
-        className="shrink grow basis-[10rem] flex-row items-center gap-2.5"
-        onPress={() => setOpenSheet('switcher')}
-      >
-        <Avatar name={athlete?.name} />
-        <View className="flex-1">
-          <View className="flex-row items-center">
-            <AppText variant="title" numberOfLines={2} className="shrink">
-              {name}
+      <TextColumn>
+        <Touchable
+          label={`${name}, switch athlete`}
+          className="flex-row items-center gap-2.5"
+          onPress={() => setOpenSheet('switcher')}
+        >
+          <Avatar name={athlete?.name} />
+          <View className="flex-1">
+            <View className="flex-row items-center">
+              <AppText variant="title" numberOfLines={2} className="shrink">
+                {name}
+              </AppText>
+              <Icon name="chevron-down" size={18} />
+            </View>
+            <AppText variant="caption" tone="muted" numberOfLines={1}>
+              {formatSubtitle(athlete, defaultAthleteId)}
             </AppText>
-            <Icon name="chevron-down" size={18} />
           </View>
-          <AppText variant="caption" tone="muted" numberOfLines={1}>
-            {formatSubtitle(athlete, defaultAthleteId)}
-          </AppText>
-        </View>
-      </Touchable>
+        </Touchable>
+      </TextColumn>
       <Touchable
         label={`Edit PR, ${formatPr(pr)}`}
         className="max-w-full flex-row flex-wrap items-center gap-x-1.5 rounded-[22px] border border-border bg-card py-2 pl-3 pr-2.5"

@@ -86,7 +86,7 @@ export function MethodExplainer() {
           close to your lactate threshold. For {formatPr(EXAMPLE_PR)} it is{' '}
           {formatPace(calculateP60(EXAMPLE_PR), unit)} /{unit}.
         </Paragraph>
-        <Paragraph>Each zone takes a set share longer than that pace.</Paragraph>
+        <Paragraph>Each zone is a fixed percentage of that pace.</Paragraph>
         <Table headings={['Zone', 'Of base', `Example /${unit}`]} rows={listZoneRows(unit)} />
       </Card>
       <Card icon="sun-thermometer" title="Temperature plus dew point">

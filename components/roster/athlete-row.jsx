@@ -9,6 +9,7 @@ import { Button } from '../shared/button.jsx';
 import { Icon } from '../shared/icon.jsx';
 import { IconButton } from '../shared/icon-button.jsx';
 import { ListRow } from '../shared/list-row.jsx';
+import { TextColumn } from '../shared/text-column.jsx';
 import { Touchable } from '../shared/touchable.jsx';
 
 export const AthleteRow = memo(function AthleteRow({
@@ -23,28 +24,28 @@ export const AthleteRow = memo(function AthleteRow({
   const details = formatAthleteDetails(athlete);
   return (
     <View className="flex-row flex-wrap items-center justify-end py-2.5 pl-3">
-      <Touchable
-        label={`${name}, ${joinDetails(details, isDefault && 'default athlete')}`}
-        accessibilityHint="Edits this athlete"
-        className="shrink grow basis-[8rem] flex-row items-center gap-2.5 pr-1"
-        onPress={() => onEdit(athlete)}
-        onLongPress={() => onSelect(athlete)}
-      >
-        <View className="hidden min-[360px]:flex">
+      <TextColumn>
+        <Touchable
+          label={`${name}, ${joinDetails(details, isDefault && 'default athlete')}`}
+          accessibilityHint="Edits this athlete"
+          className="flex-row items-center gap-2.5 pr-1"
+          onPress={() => onEdit(athlete)}
+          onLongPress={() => onSelect(athlete)}
+        >
           <Avatar name={name} />
-        </View>
-        <View className="flex-1">
-          <View className="flex-row items-center gap-1">
-            <AppText variant="bodyStrong" numberOfLines={2} className="shrink">
-              {name}
+          <View className="flex-1">
+            <View className="flex-row items-center gap-1">
+              <AppText variant="bodyStrong" numberOfLines={2} className="shrink">
+                {name}
+              </AppText>
+              {isDefault && <Icon name="star" size={15} tone="accent" />}
+            </View>
+            <AppText variant="caption" tone="muted">
+              {details}
             </AppText>
-            {isDefault && <Icon name="star" size={15} tone="accent" />}
           </View>
-          <AppText variant="caption" tone="muted">
-            {details}
-          </AppText>
-        </View>
-      </Touchable>
+        </Touchable>
+      </TextColumn>
       <View className="flex-row items-center">
         <Button
           label="View paces"

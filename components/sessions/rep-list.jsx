@@ -10,7 +10,8 @@ import { Touchable } from '../shared/touchable.jsx';
 import { RepTime } from './rep-time.jsx';
 import { VERDICT_STYLES, VerdictBadge } from './verdict-badge.jsx';
 
-const ROW_CLASS = 'min-h-[58px] flex-row flex-wrap items-center gap-x-3 px-3.5 py-1.5';
+const ROW_CLASS =
+  'min-h-[58px] flex-row flex-wrap content-center items-center gap-x-3 px-3.5 py-1.5';
 const BAND_START_PCT = 30;
 const BAND_WIDTH_PCT = 40;
 

@@ -12,8 +12,8 @@ const VARIANT_CLASSES = {
   heading: 'font-display text-heading',
   title: 'font-display text-title tabular-nums',
   figure: 'font-display text-figure tabular-nums',
-  statistic: 'font-display text-statistic tabular-nums',
-  hero: 'font-display text-hero tabular-nums',
+  statistic: 'font-display text-statistic tabular-nums narrow:text-figure',
+  hero: 'font-display text-hero tabular-nums narrow:text-figure',
   clock: 'font-display text-[76px] leading-[84px] tabular-nums',
   headerTitle: 'font-display text-[21px] leading-[28px]',
   axis: 'font-body text-[12px] leading-[16px]',
@@ -58,7 +58,7 @@ export function AppText({
       role={headingLevel && 'heading'}
       aria-level={headingLevel}
       maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? DEFAULT_MAX_FONT_SCALE}
-      className={`${VARIANT_CLASSES[variant]} ${TONE_CLASSES[tone]} ${className}`}
+      className={`min-w-0 ${VARIANT_CLASSES[variant]} ${TONE_CLASSES[tone]} ${className}`}
       {...props}
     />
   );

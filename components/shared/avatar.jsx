@@ -6,7 +6,10 @@ import { Icon } from './icon.jsx';
 /** The initials of `name`, or a person icon without one. */
 export function Avatar({ name }) {
   return (
-    <View aria-hidden className="h-10 w-10 items-center justify-center rounded-full bg-tint">
+    <View
+      aria-hidden
+      className="h-10 w-10 items-center justify-center rounded-full bg-tint narrow:hidden"
+    >
       {name ? (
         <AppText variant="initials" tone="accent">
           {getInitials(name)}

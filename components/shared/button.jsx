@@ -1,3 +1,4 @@
+import { View } from 'react-native';
 import { Spinner } from '../feedback/spinner.jsx';
 import { AppText } from './app-text.jsx';
 import { Icon } from './icon.jsx';
@@ -40,7 +41,15 @@ export function Button({
       onPress={() => onPress?.()}
       {...touchableProps}
     >
-      {isLoading ? <Spinner tone={tone} /> : icon && <Icon name={icon} tone={tone} />}
+      {isLoading ? (
+        <Spinner tone={tone} />
+      ) : (
+        icon && (
+          <View className="narrow:hidden">
+            <Icon name={icon} tone={tone} />
+          </View>
+        )
+      )}
       <AppText variant={textVariant} tone={tone} className="shrink text-center">
         {label}
       </AppText>

@@ -1,15 +1,17 @@
 import { View } from 'react-native';
 import { AppText } from './app-text.jsx';
+import { TextColumn } from './text-column.jsx';
 import { Touchable } from './touchable.jsx';
 
-const ROW_CLASS = 'min-h-14 flex-row items-center gap-3 px-3 py-2';
+const ROW_CLASS =
+  'min-h-14 flex-row flex-wrap content-center items-center justify-end gap-x-3 gap-y-1 px-3 py-2';
 
 /** A title and subtitle between `leading` and `trailing`. With `onPress` it is one control. */
 export function ListRow({ title, subtitle, tone, leading, trailing, onPress, ...touchableProps }) {
   const content = (
     <>
       {leading}
-      <View className={`flex-1 ${leading ? '' : 'pl-1'}`}>
+      <TextColumn basis="narrow" className={leading ? '' : 'pl-1'}>
         <AppText variant="bodyStrong" tone={tone}>
           {title}
         </AppText>
@@ -18,7 +20,7 @@ export function ListRow({ title, subtitle, tone, leading, trailing, onPress, ...
             {subtitle}
           </AppText>
         ) : null}
-      </View>
+      </TextColumn>
       {trailing}
     </>
   );

@@ -118,7 +118,7 @@ export function SheetBody({ children }) {
 
 export function SheetFooter({ children }) {
   return (
-    <View className="px-4 pb-3 pt-1">
+    <View className="border-t border-border px-4 py-2.5">
       <ButtonRow>{children}</ButtonRow>
     </View>
   );

@@ -4,7 +4,7 @@ import { DrawerMenu } from './drawer-menu.jsx';
 const SCREEN_OPTIONS = {
   headerShown: false,
   drawerType: 'front',
-  drawerStyle: { width: 290, borderTopRightRadius: 0, borderBottomRightRadius: 0 },
+  drawerStyle: { width: 276, borderTopRightRadius: 0, borderBottomRightRadius: 0 },
   overlayAccessibilityLabel: 'Close menu',
 };
 

@@ -10,6 +10,7 @@ import { IconButton } from '../shared/icon-button.jsx';
 import { IconTile } from '../shared/icon-tile.jsx';
 import { ListRow } from '../shared/list-row.jsx';
 import { Sheet, SheetFooter } from '../shared/sheet.jsx';
+import { TextColumn } from '../shared/text-column.jsx';
 
 function RunnerAssignment({ runner }) {
   const assignRunner = useStopwatchStore((state) => state.assignRunner);
@@ -18,7 +19,7 @@ function RunnerAssignment({ runner }) {
 
   return (
     <View className="flex-row flex-wrap items-center justify-end pr-1">
-      <View className="shrink grow basis-[8rem]">
+      <TextColumn>
         <ListRow
           role="checkbox"
           aria-checked={isPresent}
@@ -27,7 +28,7 @@ function RunnerAssignment({ runner }) {
           leading={<CheckIcon isChecked={isPresent} />}
           onPress={() => assignRunner({ ...runner, isPresent: !isPresent })}
         />
-      </View>
+      </TextColumn>
       {isPresent ? (
         <View className="flex-row items-center">
           <IconButton

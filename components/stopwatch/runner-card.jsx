@@ -8,6 +8,7 @@ import { VerdictBadge } from '../sessions/verdict-badge.jsx';
 import { AppText } from '../shared/app-text.jsx';
 import { CARD_CLASS } from '../shared/card.jsx';
 import { Icon } from '../shared/icon.jsx';
+import { TextColumn } from '../shared/text-column.jsx';
 import { Touchable } from '../shared/touchable.jsx';
 
 // Both states have one height, so that finishing a runner does not move the next one's card.
@@ -15,14 +16,14 @@ const LAYOUT_CLASS = 'min-h-[76px] flex-row flex-wrap content-center items-cente
 
 function RunnerTarget({ name, target }) {
   return (
-    <View className="min-w-0 shrink grow basis-[6rem]">
+    <TextColumn basis="narrow">
       <AppText variant="title" numberOfLines={1}>
         {name}
       </AppText>
       <AppText variant="caption" tone="muted">
         Target {target}
       </AppText>
-    </View>
+    </TextColumn>
   );
 }
 
@@ -61,12 +62,12 @@ export function RunnerCard({ runner, repDistanceM, onFinish }) {
     >
       <RunnerTarget name={athleteName} target={target} />
       {verdict && (
-        <>
+        <View className="flex-row items-center gap-2.5">
           <View className="items-end">
             <RepTime time={time} deviation={deviation} />
           </View>
           <VerdictBadge verdict={verdict} />
-        </>
+        </View>
       )}
     </View>
   );

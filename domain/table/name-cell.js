@@ -28,8 +28,9 @@ export function parseNameCell(cell) {
   return normalizeCase([...firstNames, lastName, ...suffixes].join(' ').trim());
 }
 
+/** Reads "VARSITY" or "Varsity." as "Varsity", and an empty cell as null. */
 export function parseGroupCell(cell) {
-  return normalizeCase(cell) || null;
+  return normalizeCase(cell.normalize('NFKC').replace(/^([^.]+)\.$/, '$1')) || null;
 }
 
 /** Names match regardless of case, accents, punctuation and "Last, First" order. */

@@ -5,7 +5,7 @@ const storedState = { roster: { athletes: TEAM }, settings: { defaultAthleteId: 
 const roster = { url: '/roster', storedState };
 const fullRoster = buildAthletes(200).with(0, {
   ...MAYA,
-  name: `A${MAX_LENGTH_NAME.slice(1)}`,
+  name: MAX_LENGTH_NAME.replace('Maximiliana', 'Abigail-Mae'),
   group: 'Middle-distance development squad, girls',
 });
 
