@@ -56,7 +56,7 @@ function TextPreview({ text, isOffline }) {
         message="You can share the same numbers as plain text."
       />
       <Card>
-        <AppText variant="paragraph" selectable>
+        <AppText variant="paragraph" selectable tabIndex={0}>
           {text}
         </AppText>
       </Card>
