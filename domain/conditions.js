@@ -5,16 +5,17 @@ import { timestampSchema } from './schemas.js';
 const REFRESH_AGE_MS = MS_PER_HOUR / 2;
 const OUTDATED_AGE_MS = 3 * MS_PER_HOUR;
 
-export const readingSchema = object({ tempF: number().required(), dewF: number().required() });
+const readingSchema = object({ tempF: number().required(), dewF: number().required() });
+
+export const conditionsSnapshotSchema = readingSchema.shape({ attribution: string().nullable() });
 
 /** The conditions that paces are adjusted for. */
-export const conditionsSchema = readingSchema.shape({
+export const conditionsSchema = conditionsSnapshotSchema.shape({
   source: string().oneOf(['now', 'forecast', 'search', 'manual']).required(),
   placeName: string().nullable(),
   lat: number().nullable(),
   lon: number().nullable(),
   forecastHour: timestampSchema.nullable(),
-  attribution: string().nullable(),
   fetchedAt: timestampSchema.required(),
 });
 
@@ -79,7 +80,9 @@ export function refreshConditions(conditions, report) {
   return hour ? buildFetchedConditions(conditions.source, report, hour) : conditions;
 }
 
-/** The temperature and dew point of `conditions`, or null without conditions. */
-export function getReading(conditions) {
-  return conditions ? { tempF: conditions.tempF, dewF: conditions.dewF } : null;
+/** The part of `conditions` that a session keeps, or null without conditions. */
+export function getConditionsSnapshot(conditions) {
+  if (!conditions) return null;
+  const { tempF, dewF, attribution = null } = conditions;
+  return { tempF, dewF, attribution };
 }

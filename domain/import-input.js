@@ -9,6 +9,10 @@ export function assertImportSize(byteCount) {
   }
 }
 
+export function assertTextSize(text) {
+  assertImportSize(new TextEncoder().encode(text).length);
+}
+
 export function decodeImportBytes(bytes) {
   try {
     return new TextDecoder('utf-8', { fatal: true }).decode(bytes);

@@ -36,19 +36,19 @@ function recoverField(schema, value) {
  *
  * @param {string} text
  * @param {RecordFormat} format
- * @returns {{ status: 'intact' | 'damaged' | 'newer', state: object }}
+ * @returns {{ status: 'intact' | 'corrupt' | 'newer', state: object }}
  */
 export function decodeRecord(text, { version, fields }) {
   const record = parseJson(text);
   if (record?.version > version) return { status: 'newer', state: {} };
-  if (record?.version !== version) return { status: 'damaged', state: {} };
+  if (record?.version !== version) return { status: 'corrupt', state: {} };
 
   const state = {};
   let status = 'intact';
   for (const [name, schema] of Object.entries(fields)) {
     const { validValue, isIntact } = recoverField(schema, record.state?.[name]);
     if (validValue !== undefined) state[name] = validValue;
-    if (!isIntact) status = 'damaged';
+    if (!isIntact) status = 'corrupt';
   }
   return { status, state };
 }

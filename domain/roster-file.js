@@ -46,10 +46,10 @@ function readAthlete(entry, index) {
 
 function assertUniqueIds(athletes) {
   for (const athlete of athletes) {
-    const firstOwner = athletes.find(({ id }) => id === athlete.id);
-    if (firstOwner !== athlete) {
+    const firstMatch = athletes.find(({ id }) => id === athlete.id);
+    if (firstMatch !== athlete) {
       throw new ImportError(
-        `${quoteText(firstOwner.name)} and ${quoteText(athlete.name)} have the same id.`,
+        `${quoteText(firstMatch.name)} and ${quoteText(athlete.name)} have the same id.`,
       );
     }
   }

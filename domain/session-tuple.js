@@ -5,8 +5,8 @@ import { REP_BANDS, ZONES } from './zones.js';
 const isString = (value) => typeof value === 'string';
 const isOptionalString = (value) => value === null || isString(value);
 const isPositive = (value) => Number.isFinite(value) && value > 0;
-const isPair = (value) =>
-  Array.isArray(value) && value.length === 2 && value.every(Number.isFinite);
+const startsWithTwoNumbers = (value) =>
+  Array.isArray(value) && Number.isFinite(value[0]) && Number.isFinite(value[1]);
 
 /** @param {import('./session.js').Session} session */
 export function encodeSession(session) {
@@ -20,7 +20,7 @@ export function encodeSession(session) {
     session.repBand,
     session.repDistanceM,
     [band.fastSecPerMile, band.slowSecPerMile],
-    conditions && [conditions.tempF, conditions.dewF],
+    conditions && [conditions.tempF, conditions.dewF, conditions.attribution],
     session.repSeconds,
   ];
 }
@@ -39,8 +39,8 @@ export function decodeSession(tuple) {
     Object.hasOwn(ZONES, zone) &&
     Object.hasOwn(REP_BANDS, repBand) &&
     isPositive(repDistanceM) &&
-    isPair(band) &&
-    (reading === null || isPair(reading)) &&
+    startsWithTwoNumbers(band) &&
+    (reading === null || (startsWithTwoNumbers(reading) && isOptionalString(reading[2]))) &&
     Array.isArray(repSeconds) &&
     repSeconds.length > 0 &&
     repSeconds.every(isPositive);
@@ -55,7 +55,7 @@ export function decodeSession(tuple) {
     repBand,
     repDistanceM,
     band: { fastSecPerMile: band[0], slowSecPerMile: band[1] },
-    conditions: reading && { tempF: reading[0], dewF: reading[1] },
+    conditions: reading && { tempF: reading[0], dewF: reading[1], attribution: reading[2] },
     repSeconds,
   };
 }

@@ -15,7 +15,7 @@ import { getRepVerdict } from './verdicts.js';
  * @property {string} repBand
  * @property {number} repDistanceM
  * @property {{ fastSecPerMile: number, slowSecPerMile: number }} band
- * @property {{ tempF: number, dewF: number } | null} conditions
+ * @property {{ tempF: number, dewF: number, attribution: string | null } | null} conditions
  * @property {number[]} repSeconds
  */
 

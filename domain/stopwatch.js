@@ -1,15 +1,18 @@
 // A team workout is a fixed list of runners and a log of timestamped events. Every clock and rep
 // time is derived from the log, so nothing depends on a running timer and undo removes one event.
 import { array, boolean, lazy, number, object, string } from 'yup';
-import { getReading, readingSchema } from './conditions.js';
+import { getConditionsSnapshot, conditionsSnapshotSchema } from './conditions.js';
+import { MS_PER_HOUR } from './forecast.js';
 import { idSchema, timestampSchema, workoutSchema } from './schemas.js';
 import { MIN_REP_SECONDS, roundToTenths } from './session.js';
+
+const MAX_IDLE_MS = 6 * MS_PER_HOUR;
 
 const packNumberSchema = number().integer().positive().required();
 
 export const teamWorkoutSchema = workoutSchema.shape({
   date: timestampSchema.required(),
-  conditions: readingSchema.nullable(),
+  conditions: conditionsSnapshotSchema.nullable(),
   runners: array(
     object({
       sessionId: idSchema.required(),
@@ -50,7 +53,14 @@ export function buildTeamWorkout({ boardRows, workout, conditions, date, createI
     packNumber,
     band: { fastSecPerMile: band.fastSecPerMile, slowSecPerMile: band.slowSecPerMile },
   }));
-  return { zone, repBand, repDistanceM, date, conditions: getReading(conditions), runners };
+  return {
+    zone,
+    repBand,
+    repDistanceM,
+    date,
+    conditions: getConditionsSnapshot(conditions),
+    runners,
+  };
 }
 
 export function hasStarted(events) {
@@ -64,6 +74,16 @@ export function isRunning(runner) {
 /** False for a resting runner, and for the second press of a double tap on "Start". */
 export function canFinish(runner, timeMs) {
   return isRunning(runner) && timeMs - runner.repStartMs >= MIN_REP_SECONDS * 1000;
+}
+
+/** False for the second press of a double tap on "Finish pack", which "Start" replaces. */
+export function canStart({ phase, clockStartMs }, timeMs) {
+  return phase === 'ready' || Math.abs(timeMs - clockStartMs) >= MIN_REP_SECONDS * 1000;
+}
+
+/** True once the workout has been idle so long that a further rep would belong to another one. */
+export function isExpired(events, nowMs) {
+  return hasStarted(events) && events.every(({ timeMs = 0 }) => nowMs - timeMs > MAX_IDLE_MS);
 }
 
 function applyEvent(runner, event) {

@@ -1,21 +1,29 @@
 import { useMutation } from '@tanstack/react-query';
 import { needsRefresh } from '../domain/conditions.js';
-import { useApi } from '../providers/services-provider.jsx';
+import { useApi, useDevice } from '../providers/services-provider.jsx';
 import { fetchWeatherReport } from '../services/weather.js';
 import { useConditionsStore } from '../store/conditions-store.js';
 import { useForegroundEffect } from './use-foreground-effect.js';
 
-/** Refreshes old fetched conditions. After a failure the chip keeps showing them with their age. */
+/**
+ * Refreshes old fetched conditions for the town that they name, without requesting a position.
+ * After a failure the chip keeps showing them with their age.
+ */
 export function useConditionsRefresh() {
   const api = useApi();
+  const { location } = useDevice();
   const applyRefresh = useConditionsStore((state) => state.applyRefresh);
-  const { mutate: refreshConditions } = useMutation({
-    mutationFn: ({ lat, lon, placeName }) => fetchWeatherReport(api, { lat, lon, name: placeName }),
-    onSuccess: (report, staleConditions) => applyRefresh(staleConditions, report),
+  const refreshMutation = useMutation({
+    async mutationFn(conditions) {
+      const { source, lat, lon, placeName } = conditions;
+      // Coordinates from the phone's position are not sent once its permission is withdrawn.
+      if (source !== 'search' && (await location.getPermission()) !== 'granted') return;
+      applyRefresh(conditions, await fetchWeatherReport(api, { lat, lon, name: placeName }));
+    },
   });
 
   useForegroundEffect(() => {
     const { conditions } = useConditionsStore.getState();
-    if (needsRefresh(conditions, Date.now())) refreshConditions(conditions);
+    if (needsRefresh(conditions, Date.now())) refreshMutation.mutate(conditions);
   });
 }

@@ -1,5 +1,10 @@
 import { useQuery } from '@tanstack/react-query';
-import { assertImportSize, decodeImportBytes, stripCodeFence } from '../domain/import-input.js';
+import {
+  assertImportSize,
+  assertTextSize,
+  decodeImportBytes,
+  stripCodeFence,
+} from '../domain/import-input.js';
 import { isJsonText, parseRosterFile } from '../domain/roster-file.js';
 import { useApi, useDevice } from '../providers/services-provider.jsx';
 import { fetchPublishedAthletes } from '../services/rosters.js';
@@ -20,7 +25,7 @@ export function useImportContent(source, sequenceNumber) {
     async queryFn() {
       if (source.slug) return { athletes: await fetchPublishedAthletes(api, source.slug) };
       const text = stripCodeFence(source.text ?? (await readFileText(files, source.fileUri)));
-      assertImportSize(text.length);
+      assertTextSize(text);
       return isJsonText(text) ? { athletes: parseRosterFile(text) } : { tableText: text };
     },
   });

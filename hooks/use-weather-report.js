@@ -64,10 +64,13 @@ export function useLocationReport() {
 
 export function usePlaceReport(place) {
   const searchReport = useConditionsStore((state) => state.searchReport);
+  const adoptedReport = useConditionsStore((state) => state.adoptedReport);
   return useWeatherReport({
     queryKey: ['weather', place.name, roundCoordinates(place)],
     getLocation: () => place,
-    cachedReport: searchReport && isReportForPlace(searchReport, place) ? searchReport : null,
+    cachedReport: [searchReport, adoptedReport].find(
+      (report) => report && isReportForPlace(report, place),
+    ),
     cacheReport: useConditionsStore((state) => state.setSearchReport),
   });
 }

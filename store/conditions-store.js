@@ -6,6 +6,7 @@ const RECORD = {
   version: 1,
   fields: {
     conditions: conditionsSchema.nullable(),
+    adoptedReport: weatherReportSchema.nullable(),
     locationReport: weatherReportSchema.nullable(),
     searchReport: weatherReportSchema.nullable(),
   },
@@ -14,12 +15,14 @@ const RECORD = {
 export const useConditionsStore = createPersistedStore(RECORD, (set, get) => ({
   /** The conditions that all paces are adjusted for. */
   conditions: null,
+  /** The weather report that `conditions` came from, which previewing another town leaves intact. */
+  adoptedReport: null,
   /** The last weather report for the phone's position, kept for offline use. */
   locationReport: null,
   /** The last weather report for a searched town, kept for offline use. */
   searchReport: null,
 
-  setConditions: (conditions) => set({ conditions }),
+  setConditions: (conditions, adoptedReport = null) => set({ conditions, adoptedReport }),
   setLocationReport: (locationReport) => set({ locationReport }),
   setSearchReport: (searchReport) => set({ searchReport }),
 
@@ -27,6 +30,10 @@ export const useConditionsStore = createPersistedStore(RECORD, (set, get) => ({
   applyRefresh(staleConditions, report) {
     if (get().conditions !== staleConditions) return;
     const reportField = staleConditions.source === 'search' ? 'searchReport' : 'locationReport';
-    set({ conditions: refreshConditions(staleConditions, report), [reportField]: report });
+    set({
+      conditions: refreshConditions(staleConditions, report),
+      adoptedReport: report,
+      [reportField]: report,
+    });
   },
 }));

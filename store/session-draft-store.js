@@ -1,6 +1,6 @@
 import { array, number, object, string } from 'yup';
 import { prSchema } from '../domain/athlete.js';
-import { readingSchema } from '../domain/conditions.js';
+import { conditionsSnapshotSchema } from '../domain/conditions.js';
 import { idSchema, timestampSchema, workoutSchema } from '../domain/schemas.js';
 import { createPersistedStore } from './persistence/create-persisted-store.js';
 
@@ -10,7 +10,7 @@ const draftSchema = object({
   runner: prSchema
     .shape({ athleteId: idSchema.nullable(), athleteName: string().nullable() })
     .required(),
-  conditions: readingSchema.nullable(),
+  conditions: conditionsSnapshotSchema.nullable(),
   repSeconds: array(number().positive().required()).min(1).required(),
 });
 

@@ -4,7 +4,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import createLimiter from 'p-limit';
 import { array, mixed } from 'yup';
 import { decodeSession, encodeSession } from '../domain/session-tuple.js';
-import { createStoredRecord, RECORD_KEY_PREFIX } from './persistence/stored-record.js';
+import { readRecord, RECORD_KEY_PREFIX, writeRecord } from './persistence/stored-record.js';
 
 const PAGE_NAME_PREFIX = 'sessions/';
 const FULL_PAGE_SESSION_COUNT = 100;
@@ -17,15 +17,13 @@ const PAGE_FORMAT = {
 const runExclusively = createLimiter(1);
 
 async function openPage(pageIndex) {
-  const record = createStoredRecord(PAGE_NAME_PREFIX + pageIndex, PAGE_FORMAT);
-  const state = await record.readState({ sessions: [] });
+  const record = { name: PAGE_NAME_PREFIX + pageIndex, ...PAGE_FORMAT };
+  const { state, isWritable } = await readRecord(record, { sessions: [] });
+  if (!isWritable) throw new Error(`session page ${pageIndex} is unreadable`);
   return {
     pageIndex,
     sessions: state.sessions.map((tuple) => ({ ...decodeSession(tuple), pageIndex })),
-    async writeSessions(sessions) {
-      const isStored = await record.writeState({ sessions: sessions.map(encodeSession) });
-      if (!isStored) throw new Error(`write of session page ${pageIndex} failed`);
-    },
+    writeSessions: (sessions) => writeRecord(record, { sessions: sessions.map(encodeSession) }),
   };
 }
 

@@ -4,6 +4,7 @@ import { array } from 'yup';
 import {
   buildTeamWorkout,
   canFinish,
+  canStart,
   eventSchema,
   teamWorkoutSchema,
 } from '../domain/stopwatch.js';
@@ -35,7 +36,13 @@ export const useStopwatchStore = createPersistedStore(RECORD, (set, get) => {
       });
     },
 
-    startRep: (packNumber) => appendEvent({ type: 'start', packNumber, timeMs: Date.now() }),
+    /** Returns whether a rep was started. */
+    startRep(pack) {
+      const timeMs = Date.now();
+      if (!canStart(pack, timeMs)) return false;
+      appendEvent({ type: 'start', packNumber: pack.packNumber, timeMs });
+      return true;
+    },
 
     /** Returns whether a rep was recorded for any of `runners`. */
     finishRep(runners) {

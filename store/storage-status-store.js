@@ -4,20 +4,20 @@ import { create } from 'zustand';
 export const useStorageStatusStore = create((set, get) => ({
   /** Why a record is read-only: "newer" for a later format version, "unavailable" for a failed read. */
   readOnlyReason: null,
-  /** Whether a damaged record was quarantined since launch. */
-  hasDamage: false,
-  /** Maps each storage key whose last write failed to a function that repeats the write. */
+  /** Whether a corrupt record was quarantined since launch. */
+  hasCorruptRecord: false,
+  /** Maps each record name whose last write failed to a function that repeats the write. */
   failedWrites: {},
 
   reportReadOnly: (readOnlyReason) => set({ readOnlyReason }),
-  setHasDamage: (hasDamage) => set({ hasDamage }),
+  setHasCorruptRecord: (hasCorruptRecord) => set({ hasCorruptRecord }),
 
-  reportWriteFailure(key, retryWrite) {
-    set({ failedWrites: { ...get().failedWrites, [key]: retryWrite } });
+  reportWriteFailure(name, retryWrite) {
+    set({ failedWrites: { ...get().failedWrites, [name]: retryWrite } });
   },
 
-  clearWriteFailure(key) {
-    const { [key]: retryWrite, ...failedWrites } = get().failedWrites;
+  clearWriteFailure(name) {
+    const { [name]: retryWrite, ...failedWrites } = get().failedWrites;
     if (retryWrite) set({ failedWrites });
   },
 

@@ -161,6 +161,21 @@ describe('offline', () => {
     expect(screen.getByRole('button', { name: 'Previous hour' })).toBeDisabled();
   });
 
+  test('previewing another town keeps the adopted town’s forecast', async () => {
+    const { network } = await launchSheet({ permission: 'denied' });
+    await searchTown('Aus');
+    await pressButton('Austin, TX');
+    await pressButton('Use these conditions');
+    network.routes['GET /places'] = () => [{ name: 'Dallas, TX', lat: 32.78, lon: -96.81 }];
+    await openSheet();
+    await pressButton('Change town');
+    await searchTown('Dal');
+    await pressButton('Dallas, TX');
+
+    await launchSheet({ permission: 'denied', isOffline: true });
+    expect(screen.getByText('Next 48 hours')).toBeVisible();
+  });
+
   test('the sheet opens on manual entry when nothing is cached', async () => {
     await launchSheet({ isOffline: true });
     expect(screen.getByRole('radio', { name: 'Manual' })).toBeChecked();
@@ -187,6 +202,18 @@ test.each([
     storedState: { conditions: { conditions: buildAustinConditions({ tempF: 70, fetchedAt }) } },
   });
   expect(screen.getByText(expectedText, { exact: false })).toBeVisible();
+});
+
+test('a withdrawn location permission stops the refresh', async () => {
+  const conditions = buildAustinConditions({
+    source: 'now',
+    fetchedAt: '2026-07-14T12:00:00.000Z',
+  });
+  const { network } = await launchApp({
+    device: createFakeDevice({ permission: 'blocked' }),
+    storedState: { conditions: { conditions } },
+  });
+  expect(network.requests).toEqual([]);
 });
 
 describe('manual entry', () => {

@@ -60,6 +60,21 @@ test('a double tap on "Start" records no rep', async () => {
   expect(listLabels(FINISH_BUTTON)).toHaveLength(3);
 });
 
+test('a double tap on "Finish pack" starts no rep', async () => {
+  await pressAt(0, 'Start rep 1');
+  await pressAt(276, 'Finish pack');
+  await pressAt(276.2, 'Start rep 2');
+  expect(listLabels(FINISH_BUTTON)).toEqual([]);
+});
+
+test('a workout left open overnight can only be ended', async () => {
+  await pressAt(0, 'Start rep 1');
+  await pressAt(276, 'Finish pack');
+  await pressButton('Back');
+  await pressAt(86_400, 'Resume timing');
+  expect(listLabels(/^(Start rep|End and save)/)).toEqual(['End and save']);
+});
+
 test('undo returns a runner to the running rep', async () => {
   await pressAt(0, 'Start rep 1');
   await pressAt(200, 'Finish Eli Navarro');

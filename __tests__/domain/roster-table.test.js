@@ -29,6 +29,10 @@ test.each([
   'Runner,Goal 5K,5K pace,2026 5K\nIvy Calder,18:00,6:08,19:05',
   'Name,Race,Event,Gun time,Chip time\nIvy Calder,City meet,5 km,19:11,19:05',
   'Name,800m,Mile,5K\nIvy Calder,2:30,6:10,19:05',
+  'Name (Last),Name (First),5K PR,5K (target)\nCalder,Ivy,19:05,18:00',
+  'Athlete,Name (Parent),5K,Last\nIvy Calder,Jo Calder,19:05,19:30',
+  'Name,Event,1 Mile,Finish\nIvy Calder,5K,5:20,19:05',
+  'Name\t5K\tNotes\nIvy Calder\t19:05 (2026)\t"Captain" this year',
   'name,prDistance,prSeconds\nIvy Calder,5000m,1145',
 ])('the columns of %j are recognised', (text) => {
   expect(parseRosterTable(text).athletes).toEqual([{ ...IVY, group: null }]);
@@ -47,6 +51,7 @@ test.each([
   ['Ivy Calder,5K,', 'no time'],
   [',5K,19:05', 'no name'],
   ['Ivy Calder,2 Mile,11:50', '“2 Mile” isn’t one of'],
+  ['Ivy Calder,5K,15:10 (4K)', '“4K” isn’t one of'],
   ['Ivy Calder,,19:05', 'which distance'],
   ['Ivy Calder,5K,29:00', 'from 9:59 to 26:36'],
   ['Calder, Ivy,5K,19:05', 'more cells than the header'],
@@ -57,6 +62,12 @@ test.each([
   ]);
 });
 
+test('a data row above the first header is reported', () => {
+  expect(parseRosterTable('Leo Calder,18:00\nName,5K\nIvy Calder,19:05').errors).toMatchObject([
+    { line: 1 },
+  ]);
+});
+
 test('a line number counts empty lines and line breaks within cells', () => {
   expect(parseRosterTable('Name,5K\n\n"Ivy\nCalder",19:05\nRené Dubois,NT').errors[0].line).toBe(5);
 });
@@ -64,6 +75,8 @@ test('a line number counts empty lines and line breaks within cells', () => {
 test.each([
   ['no header', 'Ivy Calder,19:05', 'No header'],
   ['an unclosed quote', 'Name,5K\n"Ivy Calder,19:05\nRené Dubois,20:00', 'Line 2 has a stray'],
+  ['two tables side by side', 'Name,5K,Name,5K\nIvy,19:05,Leo,16:00', 'two columns called “Name”'],
+  ['201 columns', 'x,'.repeat(201), 'over 200 columns'],
   ['only a header', 'Name,5K', 'no rows under the header'],
   ['1,001 rows', 'Ivy Calder,19:05\n'.repeat(1001), 'reads up to 1000'],
 ])('a table with %s gives no athletes', (_description, text, expectedReason) => {
@@ -84,6 +97,7 @@ test.each([
   ['21,1 km', 'half'],
   ['3000m Steeplechase', null],
   ['4x1600m', null],
+  ['Half Moon Bay 10K', '10k'],
   ['8K', null],
 ])('the event "%s" is the distance %s', (cell, expected) => {
   expect(parseDistanceCell(cell)).toBe(expected);
@@ -96,6 +110,10 @@ test.each([
   [`19'05"`, '5000m', 1145],
   ['19:05:00', '5000m', 1145],
   ['7:05:00 PM', '5000m', 1145],
+  ['19:05:40', '5000m', 1145],
+  ['4.35,20', '1500m', 275],
+  ['1.25.30', 'half', 5130],
+  ['3h05', 'marathon', 11100],
   ['3:05:00', 'marathon', 11100],
 ])('the time "%s" for %s is %d s', (cell, prDistance, expected) => {
   expect(parseTimeCell(cell, prDistance).pr.prSeconds).toBe(expected);

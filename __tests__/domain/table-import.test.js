@@ -6,6 +6,7 @@ function planRows(roster, rows, options) {
   return planTableImport(roster, parseRosterTable(['Name,5K,Team', ...rows].join('\n')), {
     mode: 'merge',
     decisions: {},
+    addsAthletes: true,
     updatesGroups: false,
     timestamp: '2026-09-01T12:00:00.000Z',
     newIdsByLine: new Map([2, 3].map((line) => [line, buildId(100 + line)])),
@@ -41,6 +42,27 @@ test('a replacement removes the athletes that no row matches', () => {
   expect(planRows([MAYA, ELI], ['Maya Okafor,17:42'], { mode: 'replace' }).athletes).toEqual([
     MAYA,
   ]);
+});
+
+test('a replacement keeps an athlete whose row is unusable', () => {
+  const { athletes } = planRows([MAYA, ELI], ['Maya Okafor,17:42', 'Eli Navarro,DNS'], {
+    mode: 'replace',
+  });
+  expect(athletes).toEqual([MAYA, ELI]);
+});
+
+test('with addsAthletes false, an unknown name is left out', () => {
+  expect(planRows([MAYA], ['Ivy Calder,19:05'], { addsAthletes: false }).athletes).toEqual([MAYA]);
+});
+
+test('a known athlete’s results at two distances give the better PR', () => {
+  const { athletes } = planRows([MAYA], ['Maya Okafor,17:30', 'Maya Okafor,5:00 (1600m)']);
+  expect(athletes).toMatchObject([{ id: MAYA.id, prDistance: '1600m' }]);
+});
+
+test('a known name in two groups needs a choice for its first row too', () => {
+  const { changes } = planRows([MAYA], ['Maya Okafor,16:00,JV', 'Maya Okafor,17:42,Varsity']);
+  expect(changes.map(({ type }) => type)).toEqual(['choice', 'unchanged']);
 });
 
 describe('two rows with one name', () => {

@@ -25,7 +25,7 @@ test('a record whose read failed is not overwritten', async () => {
   expect(await AsyncStorage.getItem(ROSTER_KEY)).toBe(ROSTER_TEXT);
 });
 
-test('a damaged record whose quarantine failed is not overwritten', async () => {
+test('a corrupt record whose quarantine failed is not overwritten', async () => {
   await AsyncStorage.setItem(ROSTER_KEY, '{"trunc');
   AsyncStorage.setItem.mockRejectedValueOnce(new Error('disk full'));
   await useRosterStore.hydrateStore();
@@ -33,14 +33,14 @@ test('a damaged record whose quarantine failed is not overwritten', async () => 
   expect(await AsyncStorage.getItem(ROSTER_KEY)).toBe('{"trunc');
 });
 
-test('every record of format version 1 opens without damage', async () => {
+test('every record of format version 1 opens intact', async () => {
   for (const [key, record] of Object.entries(VERSION_1_RECORDS))
     await AsyncStorage.setItem(key, JSON.stringify(record));
   await hydrateStores();
 
   expect((await listSessions()).sessions).toHaveLength(1);
   expect(useStorageStatusStore.getState()).toMatchObject({
-    hasDamage: false,
+    hasCorruptRecord: false,
     readOnlyReason: null,
   });
 });

@@ -8,7 +8,8 @@ const ANDROID_DATABASE_LIMIT_BYTES = 6 * 1024 * 1024;
 const countSessions = async () => (await listSessions()).sessions.length;
 
 test('10,000 sessions fit within two thirds of Android’s limits', async () => {
-  const fields = { athleteName: MAX_LENGTH_NAME, repSeconds: Array(12).fill(300.2) };
+  const conditions = { tempF: 84, dewF: 68, attribution: 'Weather data by Open-Meteo (CC BY 4.0)' };
+  const fields = { conditions, athleteName: MAX_LENGTH_NAME, repSeconds: Array(12).fill(300.2) };
   for (let workoutIndex = 0; workoutIndex < 200; workoutIndex += 1) {
     await saveSessions(
       Array.from({ length: 50 }, (_, index) =>
@@ -52,6 +53,6 @@ test('an invalid session does not take the rest of its page with it', async () =
 test('a save to a page from a newer version fails', async () => {
   await AsyncStorage.setItem('dewsplit/sessions/0', '{"version":2}');
   await expect(saveSessions([buildSavedSession(0)])).rejects.toThrow(
-    'write of session page 0 failed',
+    'session page 0 is unreadable',
   );
 });

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { CodeField } from 'react-native-confirmation-code-field';
+import { FieldError } from '../forms/field-error.jsx';
 import { getBorderClass } from '../forms/text-field.jsx';
 import { AppText } from '../shared/app-text.jsx';
 
@@ -32,11 +33,7 @@ export function CodeInput({ value, error, onChange }) {
           </View>
         )}
       />
-      {error && (
-        <AppText role="alert" aria-live="polite" variant="label" tone="danger">
-          {error}
-        </AppText>
-      )}
+      {error && <FieldError message={error} variant="label" />}{' '}
     </View>
   );
 }

@@ -12,14 +12,14 @@ import { SheetFooter } from '../shared/sheet.jsx';
 export const CloseSheetContext = createContext(null);
 
 /** Adopts or shares the previewed `conditions`. Both actions are disabled while they are null. */
-export function ConditionsFooter({ conditions }) {
+export function ConditionsFooter({ conditions, report }) {
   const { sharing } = useDevice();
   const closeSheet = useContext(CloseSheetContext);
   const setConditions = useConditionsStore((state) => state.setConditions);
   const tempUnit = useSettingsStore((state) => state.tempUnit);
 
   function adoptConditions() {
-    setConditions(conditions);
+    setConditions(conditions, report);
     closeSheet();
   }
 

@@ -88,7 +88,7 @@ export function ReportPanel({ source, report, failure, isFetching, retryFetch, p
           {report.attribution}
         </AppText>
       </SheetBody>
-      <ConditionsFooter conditions={conditions} />
+      <ConditionsFooter conditions={conditions} report={report} />
     </>
   );
 }

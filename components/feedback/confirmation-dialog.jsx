@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { Keyboard, ScrollView } from 'react-native';
+import { Keyboard, ScrollView, useWindowDimensions } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 import { resolveConfirmation, useConfirmationStore } from '../../store/confirmation-store.js';
 import { useOverlayRegistration } from '../../store/overlay-store.js';
@@ -7,15 +7,17 @@ import { AppText } from '../shared/app-text.jsx';
 import { Button } from '../shared/button.jsx';
 import { ButtonRow } from '../shared/button-row.jsx';
 
-const CONTAINER_STYLE = {
-  alignSelf: 'center',
-  width: '88%',
-  maxWidth: 400,
-  maxHeight: '90%',
-  borderRadius: 24,
-};
+const MAX_WIDTH = 400;
 
 function OpenDialog({ title, message, confirmLabel, cancelLabel = 'Cancel', isDestructive }) {
+  const { width, height } = useWindowDimensions();
+  // In pixels, because on iOS Paper resolves percentages against a view of its own.
+  const containerStyle = {
+    alignSelf: 'center',
+    width: Math.min(MAX_WIDTH, width * 0.88),
+    maxHeight: height * 0.8,
+    borderRadius: 24,
+  };
   useOverlayRegistration(true);
 
   useEffect(() => {
@@ -27,7 +29,7 @@ function OpenDialog({ title, message, confirmLabel, cancelLabel = 'Cancel', isDe
       <Modal
         visible
         overlayAccessibilityLabel="Dismiss"
-        contentContainerStyle={CONTAINER_STYLE}
+        contentContainerStyle={containerStyle}
         onDismiss={() => resolveConfirmation(false)}
       >
         <ScrollView

@@ -10,7 +10,13 @@ const READ_ONLY_MESSAGES = {
     'Some saved data couldn’t be opened. It is untouched. Close Dewsplit and open it again.',
 };
 
-function getNotice({ readOnlyReason, hasDamage, failedWrites, retryFailedWrites, setHasDamage }) {
+function getNotice({
+  readOnlyReason,
+  hasCorruptRecord,
+  failedWrites,
+  retryFailedWrites,
+  setHasCorruptRecord,
+}) {
   if (Object.keys(failedWrites).length > 0) {
     return {
       title: 'Your last changes aren’t saved',
@@ -21,11 +27,11 @@ function getNotice({ readOnlyReason, hasDamage, failedWrites, retryFailedWrites,
   if (readOnlyReason) {
     return { title: 'Some changes won’t be saved', message: READ_ONLY_MESSAGES[readOnlyReason] };
   }
-  if (hasDamage) {
+  if (hasCorruptRecord) {
     return {
       title: 'Some saved data couldn’t be read',
       message: 'Everything else is here. You can export the unreadable part from Settings.',
-      action: { label: 'Got it', onPress: () => setHasDamage(false) },
+      action: { label: 'Got it', onPress: () => setHasCorruptRecord(false) },
     };
   }
   return null;

@@ -14,7 +14,7 @@ export function SwitchRow({ icon, label, description, value, onChange }) {
       trailing={
         <View className="min-h-11 justify-center">
           <Switch
-            aria-label={label}
+            accessibilityLabel={label}
             color={colors.primary}
             value={value}
             onValueChange={onChange}

@@ -3,6 +3,7 @@ import { TextInput, View } from 'react-native';
 import { useTheme } from '../../providers/theme-provider.jsx';
 import { AppText, DEFAULT_MAX_FONT_SCALE } from '../shared/app-text.jsx';
 import { Icon } from '../shared/icon.jsx';
+import { FieldError } from './field-error.jsx';
 
 // A single-line input takes no line height, which would shift its text off centre on iOS.
 const VARIANT_CLASSES = {
@@ -65,11 +66,12 @@ export function TextField({
         </View>
         {action}
       </View>
-      {error || hint ? (
-        <AppText variant="caption" tone={error ? 'danger' : 'muted'} aria-live="polite">
-          {error || hint}
+      {error && <FieldError message={error} />}
+      {!error && hint && (
+        <AppText variant="caption" tone="muted">
+          {hint}
         </AppText>
-      ) : null}
+      )}
     </View>
   );
 }

@@ -24,7 +24,7 @@ function formatUpdate({ athlete, previous }) {
   return `${formatAthleteDetails(athlete)}\nWas ${joinDetails(previousName, formatAthleteDetails(previous))}`;
 }
 
-function SettledRow({ change }) {
+function ResolvedRow({ change }) {
   const subtitle =
     change.type === 'updated' ? formatUpdate(change) : formatAthleteDetails(change.athlete);
   return (
@@ -114,14 +114,19 @@ function SkippedRow({ change, onDecide }) {
   );
 }
 
+function ExcludedRow({ change }) {
+  return <ListRow title={formatLineTitle(change)} subtitle="Not on your roster" tone="muted" />;
+}
+
 const ROW_COMPONENTS = {
   error: UnresolvedRow,
   choice: UnresolvedRow,
   slower: SlowerRow,
   skipped: SkippedRow,
+  excluded: ExcludedRow,
 };
 
 export function ChangeRow(props) {
-  const Row = ROW_COMPONENTS[props.change.type] ?? SettledRow;
+  const Row = ROW_COMPONENTS[props.change.type] ?? ResolvedRow;
   return <Row {...props} />;
 }

@@ -35,13 +35,13 @@ function CorrectionForm({ change, onSubmit }) {
 
 /** Corrects an unusable row, or chooses whom a row with a shared name belongs to. */
 export function DecisionSheet({ change, onDecide, onClose }) {
-  const { type, line, athlete, namesakes } = change;
+  const { type, line, athlete, nameMatches } = change;
 
   if (type === 'choice') {
     return (
       <OptionSheet
         title={`Who ran ${formatPr(athlete)}?`}
-        options={[...namesakes.map(buildAthleteOption), NEW_ATHLETE_OPTION]}
+        options={[...nameMatches.map(buildAthleteOption), NEW_ATHLETE_OPTION]}
         onChange={(matchId) => onDecide(line, { matchId })}
         onClose={onClose}
       />

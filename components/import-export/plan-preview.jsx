@@ -32,6 +32,7 @@ const TYPE_ORDER = [
   'added',
   'unchanged',
   'skipped',
+  'excluded',
 ];
 
 const getChangeKey = ({ key }) => key;

@@ -6,6 +6,7 @@ import { publishRoster } from '../../services/rosters.js';
 import { requestConfirmation } from '../../store/confirmation-store.js';
 import { useRosterStore } from '../../store/roster-store.js';
 import { useSettingsStore } from '../../store/settings-store.js';
+import { FieldError } from '../forms/field-error.jsx';
 import { AppText } from '../shared/app-text.jsx';
 import { Button } from '../shared/button.jsx';
 import { Card } from '../shared/card.jsx';
@@ -40,6 +41,7 @@ export function PublishCard() {
   const copyLink = useCopyLink();
   const mutation = useAccountMutation(publishRoster, { onSuccess: ({ url }) => copyLink(url) });
   const hasFailed = isSignedIn && mutation.isError;
+  const message = getMessage(mutation, isSignedIn);
 
   async function publishAndCopy() {
     const isAlreadyPublished = mutation.isSuccess && mutation.variables === athletes;
@@ -50,9 +52,13 @@ export function PublishCard() {
 
   return (
     <Card icon="link-variant" title="Roster link">
-      <AppText variant="paragraph" tone={hasFailed ? 'danger' : 'muted'} aria-live="polite">
-        {getMessage(mutation, isSignedIn)}
-      </AppText>
+      {hasFailed ? (
+        <FieldError message={message} variant="paragraph" />
+      ) : (
+        <AppText variant="paragraph" tone="muted">
+          {message}
+        </AppText>
+      )}{' '}
       <Button
         label={hasFailed ? 'Try again' : 'Copy link'}
         icon={hasFailed ? 'refresh' : 'content-copy'}

@@ -20,12 +20,15 @@ function TablePlan({ table }) {
   const [options, setOptions] = useState(() => ({
     mode: 'merge',
     decisions: {},
+    addsAthletes: true,
     updatesGroups: false,
     timestamp: new Date().toISOString(),
     newIdsByLine: createIdsByLine(table),
   }));
   const plan = useMemo(() => planTableImport(roster, table, options), [roster, table, options]);
-  const { mode, decisions, updatesGroups } = options;
+  const { mode, decisions, addsAthletes, updatesGroups } = options;
+  const hasNewNames = plan.changes.some(({ type }) => type === 'added' || type === 'excluded');
+  const hasKnownNames = plan.changes.some(({ previous }) => previous);
   const updateOptions = (changes) => setOptions({ ...options, ...changes });
 
   return (
@@ -38,6 +41,17 @@ function TablePlan({ table }) {
         updateOptions({ decisions: { ...decisions, [line]: { ...decisions[line], ...decision } } })
       }
     >
+      {hasNewNames && hasKnownNames && (
+        <RowGroup>
+          <SwitchRow
+            icon="account-plus-outline"
+            label="Add new names"
+            description="Turn off for results with other teams"
+            value={addsAthletes}
+            onChange={(isOn) => updateOptions({ addsAthletes: isOn })}
+          />
+        </RowGroup>
+      )}
       {plan.changes.some(({ hasGroupConflict }) => hasGroupConflict) && (
         <RowGroup>
           <SwitchRow

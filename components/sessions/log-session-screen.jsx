@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { useSessionDraft } from '../../hooks/use-session-draft.js';
+import { useSessionEditor } from '../../hooks/use-session-editor.js';
 import { useRosterStore } from '../../store/roster-store.js';
 import { EmptyState } from '../feedback/empty-state.jsx';
 import { Button } from '../shared/button.jsx';
@@ -38,10 +38,10 @@ function MissingRunner({ onSelectRunner }) {
 }
 
 export function LogSessionScreen() {
-  const draft = useSessionDraft();
-  return draft.session ? (
-    <SessionEditor draft={draft} />
+  const editor = useSessionEditor();
+  return editor.session ? (
+    <SessionEditor editor={editor} />
   ) : (
-    <MissingRunner onSelectRunner={draft.selectRunner} />
+    <MissingRunner onSelectRunner={editor.selectRunner} />
   );
 }

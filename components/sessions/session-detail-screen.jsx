@@ -8,6 +8,7 @@ import { showSuccessToast } from '../../services/toast.js';
 import { requestConfirmation } from '../../store/confirmation-store.js';
 import { useSettingsStore } from '../../store/settings-store.js';
 import { openSharePreview } from '../../store/share-store.js';
+import { Footnote } from '../conditions/footnote.jsx';
 import { Button } from '../shared/button.jsx';
 import { RowGroup } from '../shared/card.jsx';
 import { IconButton } from '../shared/icon-button.jsx';
@@ -69,6 +70,7 @@ export function SessionDetailScreen() {
           />
         </RowGroup>
         <RepList session={session} />
+        <Footnote conditions={session.conditions} />
       </ScreenBody>
     </Screen>
   );

@@ -14,6 +14,9 @@ import { RepField, useRepForm } from './rep-form.jsx';
 import { RepList } from './rep-list.jsx';
 import { SessionSetup } from './session-setup.jsx';
 
+/** The content does not fill the screen, so that every added rep changes its size. */
+const CONTENT_STYLE = { flexGrow: 0 };
+
 /** Sits in the footer, so that it stays on top of the keyboard however long the rep list grows. */
 function RepEntry({ session, isSaving, onAddRep, onSave }) {
   const form = useRepForm({ session, onSubmit: onAddRep });
@@ -57,8 +60,8 @@ function RepEntry({ session, isSaving, onAddRep, onSave }) {
   );
 }
 
-export function SessionEditor({ draft }) {
-  const { session, setRepSeconds } = draft;
+export function SessionEditor({ editor }) {
+  const { session, setRepSeconds } = editor;
   const [editedRepIndex, setEditedRepIndex] = useState(null);
   const scrollRef = useRef(null);
   const isRepPendingRef = useRef(false);
@@ -97,8 +100,12 @@ export function SessionEditor({ draft }) {
         />
       }
     >
-      <ScreenBody ref={scrollRef} onContentSizeChange={scrollToNewRep}>
-        <SessionSetup draft={draft} />
+      <ScreenBody
+        ref={scrollRef}
+        contentContainerStyle={CONTENT_STYLE}
+        onContentSizeChange={scrollToNewRep}
+      >
+        <SessionSetup editor={editor} />
         {hasReps && <RepList session={session} onPressRep={setEditedRepIndex} />}
       </ScreenBody>
       {editedRepIndex !== null && (

@@ -9,9 +9,9 @@ import { Button } from '../shared/button.jsx';
 import { RunnerPickerSheet } from './runner-picker-sheet.jsx';
 import { SessionTargetCard } from './session-target-card.jsx';
 
-/** The target of `draft` and the fields that set it. The fields collapse after the first rep. */
-export function SessionSetup({ draft }) {
-  const { session, hasNewConditions, adoptConditions, selectRunner, updateWorkout } = draft;
+/** The target of the edited session and the fields that set it. The fields collapse after the first rep. */
+export function SessionSetup({ editor }) {
+  const { session, hasNewConditions, adoptConditions, selectRunner, updateWorkout } = editor;
   const [isEditing, setIsEditing] = useState(false);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const hasReps = session.repSeconds.length > 0;

@@ -76,10 +76,16 @@ function SheetPanel({ title, isTall, onClose, children }) {
  * of a text field in a child of the sheet.
  */
 export function Sheet({ title, isTall = false, onClose, children }) {
+  const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   useOverlayRegistration(isFocused);
   useBackHandler(isFocused, onClose);
-  useEffect(() => Keyboard.dismiss, []);
+
+  // The keyboard must not stay attached to a field behind the sheet, or to one that is gone.
+  useEffect(() => {
+    Keyboard.dismiss();
+    return () => Keyboard.dismiss();
+  }, []);
 
   return (
     <Portal>
@@ -93,7 +99,11 @@ export function Sheet({ title, isTall = false, onClose, children }) {
         style={[FILL_STYLE, { display: isFocused ? 'flex' : 'none' }]}
       >
         <View className="absolute inset-0 bg-backdrop" />
-        <KeyboardAvoidingView behavior="padding" style={FILL_STYLE}>
+        <KeyboardAvoidingView
+          behavior="padding"
+          keyboardVerticalOffset={-insets.bottom}
+          style={FILL_STYLE}
+        >
           <Animated.View entering={SLIDE_IN} style={FILL_STYLE}>
             <SheetPanel title={title} isTall={isTall} onClose={onClose}>
               {children}

@@ -18,8 +18,9 @@ export function TextColumn({ basis = 'wide', className = '', children }) {
     fontScale > 1
       ? { flexBasis: basisPixels * Math.min(fontScale, DEFAULT_MAX_FONT_SCALE) }
       : undefined;
+  // Not `shrink`: Yoga ignores the basis of a row's only child that both grows and shrinks.
   return (
-    <View className={`shrink grow ${basisClass} ${className}`} style={scaledStyle}>
+    <View className={`max-w-full grow ${basisClass} ${className}`} style={scaledStyle}>
       {children}
     </View>
   );

@@ -1,127 +1,49 @@
 import { router } from 'expo-router';
-import { useMemo, useState } from 'react';
-import { FlatList, View } from 'react-native';
-import { hasStarted, listPacks, replayEvents } from '../../domain/stopwatch.js';
-import { useWakeLock } from '../../hooks/use-wake-lock.js';
-import { useDevice } from '../../providers/services-provider.jsx';
+import { useState } from 'react';
+import { formatDay } from '../../domain/conditions-format.js';
+import { isExpired, replayEvents } from '../../domain/stopwatch.js';
+import { useForegroundEffect } from '../../hooks/use-foreground-effect.js';
 import { useStopwatchStore } from '../../store/stopwatch-store.js';
-import { HeatWarning } from '../conditions/heat-warning.jsx';
 import { EmptyState } from '../feedback/empty-state.jsx';
 import { Button } from '../shared/button.jsx';
-import { ButtonRow } from '../shared/button-row.jsx';
-import { IconButton } from '../shared/icon-button.jsx';
 import { Screen, ScreenBody } from '../shell/screen.jsx';
 import { BackButton } from '../shell/screen-header.jsx';
-import { AttendanceRow, AttendanceSheet } from './attendance-sheet.jsx';
 import { EndWorkoutButton } from './end-workout-button.jsx';
-import { PackClock, PackTabs } from './pack-clocks.jsx';
-import { RunnerCard } from './runner-card.jsx';
-import { UndoButton } from './undo-button.jsx';
+import { Stopwatch } from './stopwatch.jsx';
 
-function PackButton({ pack, onStart, onFinish }) {
-  return pack.phase === 'running' ? (
-    <Button label="Finish pack" icon="flag-checkered" onPress={() => onFinish(pack.runners)} />
-  ) : (
-    <Button label={`Start rep ${pack.startCount + 1}`} icon="play" onPress={onStart} />
-  );
-}
-
-function Stopwatch({ workout }) {
-  const { haptics } = useDevice();
-  const { events, startRep, finishRep } = useStopwatchStore();
-  const runners = useMemo(() => replayEvents(workout, events), [workout, events]);
-  const packs = listPacks(runners, events);
-  const [selectedPackNumber, setSelectedPackNumber] = useState(null);
-  const [isAttendanceOpen, setIsAttendanceOpen] = useState(false);
-  const pack = packs.find(({ packNumber }) => packNumber === selectedPackNumber) ?? packs[0];
-  const openAttendance = () => setIsAttendanceOpen(true);
-  useWakeLock();
-
-  function startPack() {
-    startRep(pack.packNumber);
-    haptics.playImpact();
-  }
-
-  function finishRunners(finishedRunners) {
-    if (finishRep(finishedRunners)) haptics.playImpact();
-  }
-
+function ExpiredWorkout({ workout, events }) {
   return (
-    <Screen
-      title="Time workout"
-      leading={<BackButton />}
-      actions={
-        <>
-          <IconButton
-            label="Edit attendance and packs"
-            icon="account-edit-outline"
-            onPress={openAttendance}
-          />
-          <UndoButton runners={runners} onShowPack={setSelectedPackNumber} />
-        </>
-      }
-      footer={
-        <ButtonRow>
-          <EndWorkoutButton workout={workout} runners={runners} />
-          {pack && <PackButton pack={pack} onStart={startPack} onFinish={finishRunners} />}
-        </ButtonRow>
-      }
+    <EmptyState
+      icon="timer-alert-outline"
+      tone="warm"
+      title="A workout is still open"
+      message={`End the one from ${formatDay(workout.date)} before you time another.`}
     >
-      <View className="w-full max-w-content self-center px-4 py-3">
-        <PackTabs packs={packs} selectedPack={pack} onSelect={setSelectedPackNumber} />
-      </View>
-      <FlatList
-        data={pack?.runners}
-        keyExtractor={({ athleteId }) => athleteId}
-        renderItem={({ item }) => (
-          <RunnerCard
-            runner={item}
-            repDistanceM={workout.repDistanceM}
-            onFinish={() => finishRunners([item])}
-          />
-        )}
-        contentContainerClassName="w-full max-w-content grow gap-2.5 self-center px-4 pb-3"
-        ListHeaderComponent={
-          pack && (
-            <View className="gap-2.5">
-              <HeatWarning conditions={workout.conditions} />
-              <PackClock pack={pack} repDistanceM={workout.repDistanceM} />
-              {!hasStarted(events) && <AttendanceRow runners={runners} onPress={openAttendance} />}
-            </View>
-          )
-        }
-        ListEmptyComponent={
-          <EmptyState
-            icon="account-off-outline"
-            tone="muted"
-            title="No one is running"
-            message="Everyone is marked absent."
-          >
-            <Button label="Take attendance" onPress={openAttendance} />
-          </EmptyState>
-        }
-      />
-      {isAttendanceOpen && (
-        <AttendanceSheet runners={runners} onClose={() => setIsAttendanceOpen(false)} />
-      )}
-    </Screen>
+      <EndWorkoutButton workout={workout} runners={replayEvents(workout, events)} />
+    </EmptyState>
   );
 }
 
 export function StopwatchScreen() {
-  const workout = useStopwatchStore((state) => state.workout);
-  if (workout) return <Stopwatch workout={workout} />;
+  const { workout, events } = useStopwatchStore();
+  const [hasExpired, setHasExpired] = useState(false);
+  useForegroundEffect(() => setHasExpired(isExpired(events, Date.now())));
+  if (workout && !hasExpired) return <Stopwatch workout={workout} />;
 
   return (
     <Screen title="Time workout" leading={<BackButton />}>
       <ScreenBody>
-        <EmptyState
-          icon="timer-play-outline"
-          title="No workout to time"
-          message="Set up today’s workout on the board first."
-        >
-          <Button label="Open the board" onPress={() => router.dismissTo('/board')} />
-        </EmptyState>
+        {workout ? (
+          <ExpiredWorkout workout={workout} events={events} />
+        ) : (
+          <EmptyState
+            icon="timer-play-outline"
+            title="No workout to time"
+            message="Set up today’s workout on the board first."
+          >
+            <Button label="Open the board" onPress={() => router.dismissTo('/board')} />
+          </EmptyState>
+        )}
       </ScreenBody>
     </Screen>
   );

@@ -5,7 +5,7 @@ import { IconButton } from '../shared/icon-button.jsx';
 const UNDO_MESSAGES = {
   start: 'Start undone',
   finish: 'Finish undone',
-  assign: 'Pack change undone',
+  assign: 'Change undone',
 };
 
 /** Removes the last event and shows the pack that it affected. */

@@ -1,7 +1,7 @@
 import { groupSchema, MAX_GROUP_LENGTH, MAX_NAME_LENGTH, nameSchema } from '../athlete.js';
 import { calculateP60 } from '../paces.js';
 import { quoteText } from '../text.js';
-import { parseDistanceCell } from './distance-cell.js';
+import { findEventText, parseDistanceCell } from './distance-cell.js';
 import { parseGroupCell, parseNameCell } from './name-cell.js';
 import { parseTimeCell } from './time-cell.js';
 
@@ -20,7 +20,8 @@ function readName(cells, { name, firstName, lastName }) {
 /** Returns `{ pr }` or `{ message, code? }`, with the distance and time text that were read. */
 function readResult(cells, timeColumn, columns, defaultDistance) {
   const prTime = cells[timeColumn.index];
-  const event = timeColumn.event ?? cells[columns.distance];
+  const [, annotation = ''] = prTime.split(/[()]/);
+  const event = findEventText(annotation) ?? timeColumn.event ?? cells[columns.distance];
   const prDistance = event ? parseDistanceCell(event) : defaultDistance;
   if (prDistance)
     return { prDistance, prTime, ...parseTimeCell(prTime, prDistance, timeColumn.isInSeconds) };

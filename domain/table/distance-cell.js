@@ -16,6 +16,7 @@ const LENGTH_PATTERN =
   /\b(\d+(?:\.\d+)?)[ -]?(kilomet(?:er|re)s?|km|k|miles?|mi|met(?:er|re)s?|m)?(?![a-z\d])/g;
 /** A time for one of these events is not a flat running time over its distance. */
 const OTHER_EVENT_PATTERN = /steeple|\bs\/?c\b|hurdle|relay|walk|medley|ultra|\d ?x ?\d/;
+const YEAR_PATTERN = /\b20[1-9]\d\b/g;
 const MIN_UNITLESS_METERS = 100;
 
 function getMetersPerUnit(unit = 'm') {
@@ -31,18 +32,18 @@ function findDistance(meters) {
 }
 
 /** The length that an event name states, in meters, or null if it states none. */
-export function parseEventMeters(cell) {
+function parseEventMeters(cell) {
   const text = cell
     .normalize('NFKC')
     .toLowerCase()
     .replace(/\b(\d{1,2})[,. '’](\d{3})(?!\d| ?k)/g, '$1$2')
     .replace(/(\d),(\d)/g, '$1.$2');
   if (/half.mile|\d[/⁄]\d mile/.test(text)) return null;
-  if (/\bhalf\b|\bhm\b|1[/⁄]2 ?mar|halfmar/.test(text)) return PR_DISTANCES.half.meters;
 
   const lengths = [...text.matchAll(LENGTH_PATTERN)];
   const lengthWithUnit = lengths.find(([, , unit]) => unit);
   if (lengthWithUnit) return Number(lengthWithUnit[1]) * getMetersPerUnit(lengthWithUnit[2]);
+  if (/\bhalf\b|\bhm\b|1[/⁄]2 ?mar|halfmar/.test(text)) return PR_DISTANCES.half.meters;
   if (/\bmarathon\b/.test(text)) return PR_DISTANCES.marathon.meters;
   if (/\bfive.miles?\b/.test(text)) return 5 * METERS_PER_MILE;
   if (/\b(quarter|two|three|four|ten).miles?\b|\bmile \d/.test(text)) return null;
@@ -59,4 +60,10 @@ export function parseDistanceCell(cell) {
   return meters === null || OTHER_EVENT_PATTERN.test(cell.toLowerCase())
     ? null
     : findDistance(meters);
+}
+
+/** Returns `text` without any year if it names a distance, accepted or not; otherwise undefined. */
+export function findEventText(text) {
+  const eventText = text.replace(YEAR_PATTERN, '').trim();
+  return parseEventMeters(eventText) === null ? undefined : eventText;
 }

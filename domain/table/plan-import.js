@@ -17,20 +17,34 @@ export const NEW_ATHLETE = 'new';
  * @property {boolean} [acceptsSlowerPr]
  */
 
-function listRows({ athletes, athleteLines, errors }) {
+/** The table's rows in line order, with corrections applied. An unusable row has a `message`. */
+function listRows({ athletes, athleteLines, errors }, decisions) {
   const athleteRows = athletes.map((fields, index) => ({ line: athleteLines[index], fields }));
-  return [...athleteRows, ...errors].sort((first, second) => first.line - second.line);
+  return [...athleteRows, ...errors]
+    .sort((first, second) => first.line - second.line)
+    .map(({ line, ...row }) => {
+      const decision = decisions[line] ?? {};
+      const { fields, message } = decision.correction ? { fields: decision.correction } : row;
+      return { line, decision, fields, message, nameKey: getNameKey(fields.name) };
+    });
+}
+
+/** True if the rows of one name can be one athlete's results: one group, and no distance twice. */
+function canBeOneAthlete(rowFields) {
+  const distanceCount = new Set(rowFields.map(({ prDistance }) => prDistance)).size;
+  return (
+    distanceCount === rowFields.length &&
+    rowFields.every(({ group }) => isSameGroup(group, rowFields[0].group))
+  );
 }
 
 /** Returns the athlete that `fields` describe, NEW_ATHLETE, or undefined if the coach must choose. */
-function findMatch(fields, namesakes, { matchId }, matchedIds) {
-  if (namesakes.length === 0 || matchId === NEW_ATHLETE) return NEW_ATHLETE;
+function findMatch(fields, nameMatches, { matchId }, isUnambiguous) {
+  if (nameMatches.length === 0 || matchId === NEW_ATHLETE) return NEW_ATHLETE;
+  if (isUnambiguous) return nameMatches[0];
   const isIdentical = (athlete) =>
     isSamePr(athlete, fields) && (!fields.group || isSameGroup(athlete.group, fields.group));
-  const isUnambiguous = namesakes.length === 1 && !matchedIds.has(namesakes[0].id);
-  return isUnambiguous
-    ? namesakes[0]
-    : (namesakes.find(({ id }) => id === matchId) ?? namesakes.find(isIdentical));
+  return nameMatches.find(({ id }) => id === matchId) ?? nameMatches.find(isIdentical);
 }
 
 function planUpdate(previous, fields, { acceptsSlowerPr = false }, { updatesGroups, timestamp }) {
@@ -49,57 +63,68 @@ function planUpdate(previous, fields, { acceptsSlowerPr = false }, { updatesGrou
 
 /**
  * Plans the import of a `parseRosterTable` result. Rows match athletes by name. Beyond a file
- * import's, a change can have the type "error", "skipped", "choice" or "slower".
+ * import's, a change can have the type "error", "skipped", "excluded", "choice" or "slower".
  *
- * @param {{ mode: 'merge' | 'replace', decisions: Record<number, Decision>, updatesGroups: boolean,
- *   timestamp: string, newIdsByLine: Map<number, string> }} options
+ * @param {object} options
+ * @param {'merge' | 'replace'} options.mode
+ * @param {Record<number, Decision>} options.decisions By line.
+ * @param {boolean} options.addsAthletes If false, rows that match no athlete are excluded.
+ * @param {boolean} options.updatesGroups If false, an athlete who has a group keeps it.
+ * @param {string} options.timestamp
+ * @param {Map<number, string>} options.newIdsByLine
  * @returns {import('../roster-merge.js').ImportPlan}
  */
 export function planTableImport(roster, table, options) {
-  const { mode, decisions, timestamp, newIdsByLine } = options;
+  const { mode, decisions, addsAthletes, timestamp, newIdsByLine } = options;
+  const rows = listRows(table, decisions);
+  const usableRows = rows.filter(({ message, decision }) => !message && !decision.isSkipped);
+  const rosterIds = new Set(roster.map(({ id }) => id));
   const athletesById = new Map(roster.map((athlete) => [athlete.id, athlete]));
   const nameKeysById = new Map(roster.map(({ id, name }) => [id, getNameKey(name)]));
-  const matchedIds = new Set();
+  // The athletes that a replacement keeps: those whom a row names, even an unusable one.
+  const namedIds = new Set();
 
-  function planRow(row) {
-    const decision = decisions[row.line] ?? {};
-    if (decision.isSkipped) return { type: 'skipped', athlete: row.fields };
-    if (row.message && !decision.correction)
-      return { type: 'error', athlete: row.fields, message: row.message };
+  function planRow({ line, decision, fields: rowFields, message, nameKey }, athletes, nameMatches) {
+    if (decision.isSkipped) return { type: 'skipped', athlete: rowFields };
+    if (!addsAthletes && nameMatches.length === 0) return { type: 'excluded', athlete: rowFields };
+    if (message) return { type: 'error', athlete: rowFields, message };
 
-    const athletes = [...athletesById.values()];
-    const rowFields = decision.correction ?? row.fields;
     const fields = { ...rowFields, group: resolveGroup(athletes, rowFields.group) };
-    const nameKey = getNameKey(fields.name);
-    const namesakes = athletes.filter(({ id }) => nameKeysById.get(id) === nameKey);
-    const match = findMatch(fields, namesakes, decision, matchedIds);
-    if (!match) return { type: 'choice', athlete: fields, namesakes };
-
-    const change =
-      match === NEW_ATHLETE
-        ? {
-            type: 'added',
-            athlete: {
-              id: newIdsByLine.get(row.line),
-              ...fields,
-              createdAt: timestamp,
-              updatedAt: timestamp,
-            },
-          }
-        : planUpdate(match, fields, decision, options);
-    athletesById.set(change.athlete.id, change.athlete);
-    nameKeysById.set(change.athlete.id, nameKey);
-    matchedIds.add(change.athlete.id);
-    return change;
+    const isUnambiguous =
+      nameMatches.length === 1 &&
+      rosterIds.has(nameMatches[0].id) &&
+      canBeOneAthlete(usableRows.filter((row) => row.nameKey === nameKey).map((row) => row.fields));
+    const match = findMatch(fields, nameMatches, decision, isUnambiguous);
+    if (!match) return { type: 'choice', athlete: fields, nameMatches };
+    if (match !== NEW_ATHLETE) return planUpdate(match, fields, decision, options);
+    return {
+      type: 'added',
+      athlete: {
+        id: newIdsByLine.get(line),
+        ...fields,
+        createdAt: timestamp,
+        updatedAt: timestamp,
+      },
+    };
   }
 
-  const changes = listRows(table).map((row) => ({
-    key: `line ${row.line}`,
-    line: row.line,
-    ...planRow(row),
-  }));
-  const athletes = [...athletesById.values()].filter(
-    ({ id }) => mode === 'merge' || matchedIds.has(id),
+  const changes = [];
+  for (const row of rows) {
+    const athletes = [...athletesById.values()];
+    const nameMatches = athletes.filter(({ id }) => nameKeysById.get(id) === row.nameKey);
+    const change = planRow(row, athletes, nameMatches);
+    changes.push({ key: `line ${row.line}`, line: row.line, ...change });
+
+    const { athlete } = change;
+    if (athlete.id) {
+      athletesById.set(athlete.id, athlete);
+      nameKeysById.set(athlete.id, row.nameKey);
+    }
+    for (const { id } of athlete.id ? [athlete] : nameMatches) namedIds.add(id);
+  }
+
+  const keptAthletes = [...athletesById.values()].filter(
+    ({ id }) => mode === 'merge' || namedIds.has(id),
   );
-  return { athletes, changes: [...changes, ...listRemovals(roster, athletes)] };
+  return { athletes: keptAthletes, changes: [...changes, ...listRemovals(roster, keptAthletes)] };
 }

@@ -17,7 +17,8 @@ function normalizeSeparators(text) {
   return text
     .replace(/(\d) ?(?:h|min|m|['’′]) ?(?=\d)/g, '$1:')
     .replace(/(\d) ?(?:s|sec|"|”|''|′′)$/, '$1')
-    .replace(/^(\d{2})\.(\d{2}\.\d+)$/, '$1:$2');
+    .replace(/^(\d+)\.(\d\d)\.(\d\d)$/, '$1:$2:$3')
+    .replace(/^(\d+)\.(\d\d[.,]\d+)$/, '$1:$2');
 }
 
 /** The durations in seconds that `cell` can mean, the literal one first. */
@@ -28,9 +29,10 @@ function listReadings(cell, isInSeconds) {
   if (!text.includes(':')) {
     return isInSeconds && /^\d+([.,]\d{1,2})?$/.test(text) ? [Number(text.replace(',', '.'))] : [];
   }
-  // A spreadsheet reads a typed m:ss as h:mm and displays it as h:mm:00.
-  const [, shiftedText] = /^(\d+:\d\d):00(?:[.,]0+)?$/.exec(text) ?? [];
-  return [text, shiftedText ?? ''].map(parseDuration).filter((seconds) => seconds !== null);
+  // A spreadsheet displays a typed m:ss as m:ss:00, and some watches show m:ss:hundredths.
+  const minutesText = text.replace(/^(\d+:\d\d):(\d\d)([.,]0+)?$/, '$1.$2');
+  const hoursText = text.replace(/^[1-9]:\d\d$/, '$&:00');
+  return [text, minutesText, hoursText].map(parseDuration).filter((seconds) => seconds !== null);
 }
 
 /** Reads `cell` as a time for `prDistance`. Returns `{ pr }`, or `{ message }` for the user. */
@@ -42,4 +44,8 @@ export function parseTimeCell(cell, prDistance, isInSeconds) {
     .map((seconds) => ({ prDistance, prSeconds: Math.round(seconds) }))
     .find(isPrInRange);
   return pr ? { pr } : { message: `The time is ${cell}. ${describePrRange(prDistance)}` };
+}
+
+export function startsWithTime(cell) {
+  return /^\d{1,2}:\d\d/.test(cell);
 }

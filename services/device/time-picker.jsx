@@ -1,24 +1,33 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
+import { useState } from 'react';
 import { Platform } from 'react-native';
 
-/** An inline wheel on iOS. On Android a dialog, which calls `onClose` when it closes. */
-export function TimePicker({ value, colorScheme, onChange, onClose }) {
-  const isDialog = Platform.OS === 'android';
+const COMMON_PROPS = { mode: 'time', minuteInterval: 30 };
 
-  function handleValueChange(_event, date) {
-    if (isDialog) onClose();
-    onChange(date);
-  }
-
+function TimeWheel({ value, colorScheme, onChange }) {
   return (
     <DateTimePicker
-      mode="time"
-      display={isDialog ? 'default' : 'spinner'}
-      minuteInterval={30}
+      {...COMMON_PROPS}
+      display="spinner"
       themeVariant={colorScheme}
       value={value}
-      onValueChange={handleValueChange}
-      onDismiss={onClose}
+      onValueChange={(_event, date) => onChange(date)}
     />
   );
 }
+
+function TimeDialog({ value, onChange, onClose }) {
+  // The props are fixed at mount, because a change reopens the dialog and resets its time.
+  const [dialogProps] = useState({
+    value,
+    onDismiss: onClose,
+    onValueChange(_event, date) {
+      onClose();
+      onChange(date);
+    },
+  });
+  return <DateTimePicker {...COMMON_PROPS} {...dialogProps} />;
+}
+
+/** An inline wheel on iOS. On Android a dialog, which calls `onClose` when it closes. */
+export const TimePicker = Platform.OS === 'android' ? TimeDialog : TimeWheel;

@@ -1,24 +1,37 @@
 import { create } from 'zustand';
-import { createStoredRecord } from './stored-record.js';
+import { useStorageStatusStore } from '../storage-status-store.js';
+import { readRecord, writeRecord } from './stored-record.js';
 
 /**
- * Creates a zustand store whose `fields` are saved on each change. Nothing is read or written
- * before `hydrateStore` is called, so list the store in `hydrate-stores.js`.
+ * Creates a zustand store that saves the fields of `record` on each change. Nothing is read or
+ * written before `hydrateStore` is called, so list the store in `hydrate-stores.js`.
+ *
+ * @param {import('./stored-record.js').StoredRecord} record
  */
-export function createPersistedStore({ name, version, fields }, createState) {
-  const record = createStoredRecord(name, { version, fields });
+export function createPersistedStore(record, createState) {
+  const { reportWriteFailure, clearWriteFailure } = useStorageStatusStore.getState();
   const useStore = create(createState);
   let unsubscribe;
 
-  function saveChanges(state, previousState) {
-    const hasChanged = Object.keys(fields).some((field) => state[field] !== previousState[field]);
-    if (hasChanged) record.writeState(state);
+  async function saveState() {
+    try {
+      await writeRecord(record, useStore.getState());
+      clearWriteFailure(record.name);
+    } catch {
+      reportWriteFailure(record.name, saveState);
+    }
+  }
+
+  function saveIfChanged(state, previousState) {
+    if (Object.keys(record.fields).some((field) => state[field] !== previousState[field]))
+      saveState();
   }
 
   useStore.hydrateStore = async () => {
     unsubscribe?.();
-    useStore.setState(await record.readState(useStore.getInitialState()));
-    unsubscribe = useStore.subscribe(saveChanges);
+    const { state, isWritable } = await readRecord(record, useStore.getInitialState());
+    useStore.setState(state);
+    if (isWritable) unsubscribe = useStore.subscribe(saveIfChanged);
   };
 
   return useStore;

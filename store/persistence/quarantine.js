@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 const KEY_PREFIX = 'dewsplit-quarantine/';
 
-/** Keeps the exact `text` of the damaged record `name` under a key that is never rewritten. */
+/** Keeps the exact `text` of the corrupt record `name` under a key that is never rewritten. */
 export async function quarantineText(name, text) {
   await AsyncStorage.setItem(`${KEY_PREFIX}${name}/${new Date().toISOString()}`, text);
 }

@@ -5,57 +5,37 @@ import { quarantineText } from './quarantine.js';
 
 export const RECORD_KEY_PREFIX = 'dewsplit/';
 
+/** @typedef {import('../../domain/record-format.js').RecordFormat & { name: string }} StoredRecord */
+
+/** @param {StoredRecord} record */
+export async function writeRecord(record, state) {
+  await AsyncStorage.setItem(RECORD_KEY_PREFIX + record.name, encodeRecord(state, record));
+}
+
 /**
- * One versioned AsyncStorage value. It is writable only after a read has shown that a write
- * would destroy nothing. Neither function rejects: problems go to the storage status store.
+ * Resolves to `{ state, isWritable }` and never rejects. `state` is `defaultState` overlaid with
+ * every valid stored field. `isWritable` is false if a write could destroy stored data.
  *
- * @param {string} name
- * @param {import('../../domain/record-format.js').RecordFormat} format
+ * @param {StoredRecord} record
  */
-export function createStoredRecord(name, format) {
-  const key = RECORD_KEY_PREFIX + name;
-  const { reportReadOnly, setHasDamage, reportWriteFailure, clearWriteFailure } =
-    useStorageStatusStore.getState();
-  let isWritable = false;
+export async function readRecord(record, defaultState) {
+  const { reportReadOnly, setHasCorruptRecord } = useStorageStatusStore.getState();
+  let state = defaultState;
+  try {
+    const text = await AsyncStorage.getItem(RECORD_KEY_PREFIX + record.name);
+    if (text === null) return { state, isWritable: true };
 
-  async function recoverState(text) {
-    const { status, state } = decodeRecord(text, format);
-    if (status === 'damaged') {
-      await quarantineText(name, text);
-      setHasDamage(true);
+    const { status, state: validState } = decodeRecord(text, record);
+    state = { ...defaultState, ...validState };
+    if (status === 'newer') reportReadOnly('newer');
+    if (status === 'corrupt') {
+      await quarantineText(record.name, text);
+      setHasCorruptRecord(true);
+      await writeRecord(record, state);
     }
-    return { status, state };
+    return { state, isWritable: status !== 'newer' };
+  } catch {
+    reportReadOnly('unavailable');
+    return { state, isWritable: false };
   }
-
-  /** Resolves to `defaultState` overlaid with every stored field that is valid. */
-  async function readState(defaultState) {
-    isWritable = false;
-    try {
-      const text = await AsyncStorage.getItem(key);
-      const { status, state } = text === null ? {} : await recoverState(text);
-      const completeState = { ...defaultState, ...state };
-      isWritable = status !== 'newer';
-      if (status === 'newer') reportReadOnly('newer');
-      if (status === 'damaged') await writeState(completeState);
-      return completeState;
-    } catch {
-      reportReadOnly('unavailable');
-      return defaultState;
-    }
-  }
-
-  /** Resolves to whether `state` was stored. */
-  async function writeState(state) {
-    if (!isWritable) return false;
-    try {
-      await AsyncStorage.setItem(key, encodeRecord(state, format));
-      clearWriteFailure(key);
-      return true;
-    } catch {
-      reportWriteFailure(key, () => writeState(state));
-      return false;
-    }
-  }
-
-  return { readState, writeState };
 }

@@ -102,7 +102,7 @@ export function buildSavedSession(index, fields) {
     repBand: 'r4_6',
     repDistanceM: 1200,
     band: SESSION_BAND,
-    conditions: { tempF: 84, dewF: 68 },
+    conditions: { tempF: 84, dewF: 68, attribution: 'Sample weather' },
     repSeconds: [294.8, 300.2, 302.9, 305.1, 310.4],
     ...fields,
   };

@@ -11,7 +11,7 @@ const DEFAULT_STATES = {
     hasPacks: false,
     note: '',
   },
-  conditions: { conditions: null, locationReport: null, searchReport: null },
+  conditions: { conditions: null, adoptedReport: null, locationReport: null, searchReport: null },
   paces: { selfPr: null, repBand: 'r4_6' },
   settings: {
     unit: 'mi',

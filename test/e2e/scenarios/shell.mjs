@@ -24,7 +24,7 @@ export const SCENARIOS = [
   },
   { name: 'settings', url: '/settings', storedState, expectedText: 'Units' },
   {
-    name: 'storage-damaged',
+    name: 'storage-corrupt',
     url: '/settings',
     storedState: { roster: '{"vers' },
     expectedText: 'Export the copy',

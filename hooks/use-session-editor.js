@@ -1,5 +1,5 @@
 import { randomUUID } from 'expo-crypto';
-import { getReading } from '../domain/conditions.js';
+import { getConditionsSnapshot } from '../domain/conditions.js';
 import { buildSession } from '../domain/session.js';
 import { useConditionsStore } from '../store/conditions-store.js';
 import { usePacesStore } from '../store/paces-store.js';
@@ -16,13 +16,13 @@ function buildRunner(athlete, selfPr) {
  * The session being logged, or null while there is no PR to log against. Until its first rep it
  * follows the runner shown on Paces and the current conditions.
  */
-export function useSessionDraft() {
+export function useSessionEditor() {
   const { workout, draft, updateWorkout, setDraft } = useSessionDraftStore();
   const athletes = useRosterStore((state) => state.athletes);
   const selfPr = usePacesStore((state) => state.selfPr);
   const shownAthleteId = usePacesStore((state) => state.shownAthleteId);
   const showAthlete = usePacesStore((state) => state.showAthlete);
-  const conditions = getReading(useConditionsStore((state) => state.conditions));
+  const conditions = getConditionsSnapshot(useConditionsStore((state) => state.conditions));
 
   const findRunner = (athleteId) =>
     buildRunner(
