@@ -45,6 +45,22 @@ pub(super) struct Glyph {
     pub id: u16,
 }
 
+#[derive(Clone, Copy)]
+enum Axis {
+    Horizontal,
+    Vertical,
+}
+
+impl Axis {
+    /// Converts (x, y) to (main, cross) coordinates, or the reverse.
+    fn orient_pair(self, first: f32, second: f32) -> (f32, f32) {
+        match self {
+            Self::Horizontal => (first, second),
+            Self::Vertical => (second, first),
+        }
+    }
+}
+
 /// Alignment of children across the direction in which they are stacked.
 #[derive(Clone, Copy)]
 pub enum Align {
@@ -93,51 +109,38 @@ impl Block {
         block
     }
 
-    /// Stacks `children` from top to bottom. A child of zero height adds no `gap`.
     pub fn stack_vertically(
         children: impl IntoIterator<Item = Self>,
         gap: f32,
         align: Align,
     ) -> Self {
-        let children: Vec<_> = children
-            .into_iter()
-            .filter(|child| child.height > 0.0)
-            .collect();
-        let mut stack = Self::new(
-            children.iter().map(|child| child.width).fold(0.0, f32::max),
-            0.0,
-        );
-        let mut top = 0.0;
-        for child in children {
-            stack.height = top + child.height;
-            stack.add_child(align.get_offset(stack.width - child.width), top, child);
-            top = stack.height + gap;
-        }
-        stack
+        Self::stack_along(Axis::Vertical, children.into_iter().collect(), gap, align)
     }
 
-    /// Stacks `children` from left to right. A child of zero width adds no `gap`.
     pub fn stack_horizontally(
         children: impl IntoIterator<Item = Self>,
         gap: f32,
         align: Align,
     ) -> Self {
-        let children: Vec<_> = children
-            .into_iter()
-            .filter(|child| child.width > 0.0)
-            .collect();
-        let mut stack = Self::new(
-            0.0,
-            children
-                .iter()
-                .map(|child| child.height)
-                .fold(0.0, f32::max),
-        );
-        let mut left = 0.0;
+        Self::stack_along(Axis::Horizontal, children.into_iter().collect(), gap, align)
+    }
+
+    /// A child of zero length along `axis` adds no `gap`.
+    fn stack_along(axis: Axis, mut children: Vec<Self>, gap: f32, align: Align) -> Self {
+        let get_main_length = |child: &Self| axis.orient_pair(child.width, child.height).0;
+        let get_cross_length = |child: &Self| axis.orient_pair(child.width, child.height).1;
+        children.retain(|child| get_main_length(child) > 0.0);
+        let cross_length = children.iter().map(get_cross_length).fold(0.0, f32::max);
+
+        let mut stack = Self::default();
+        let mut start = 0.0;
         for child in children {
-            stack.width = left + child.width;
-            stack.add_child(left, align.get_offset(stack.height - child.height), child);
-            left = stack.width + gap;
+            let end = start + get_main_length(&child);
+            let cross_offset = align.get_offset(cross_length - get_cross_length(&child));
+            let (x, y) = axis.orient_pair(start, cross_offset);
+            stack.add_child(x, y, child);
+            (stack.width, stack.height) = axis.orient_pair(end, cross_length);
+            start = end + gap;
         }
         stack
     }
