@@ -83,6 +83,7 @@ module.exports = {
     ],
   },
   web: { output: 'single', favicon: './assets/images/favicon.png' },
+  experiments: { reactCompiler: true },
   plugins: [
     ['expo-router', { sitemap: false }],
     [

@@ -2,12 +2,16 @@
 process.env.TZ = 'America/Chicago';
 
 function createProject(platform, testMatch) {
-  const { transform } = require(`jest-expo/${platform}/jest-preset`);
+  // The caller enables React Compiler for the project's own files, as Metro does.
+  const babelTransform = [
+    'babel-jest',
+    { caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true } },
+  ];
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch,
-    transform: { '\\.mjs$': transform['\\.[jt]sx?$'] },
+    transform: { '^(?!.*/node_modules/).*\\.(jsx?|mjs)$': babelTransform },
     modulePathIgnorePatterns: ['<rootDir>/(build|dev/build|server)/'],
     setupFilesAfterEnv: ['<rootDir>/test/support/jest-setup.js'],
   };

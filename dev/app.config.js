@@ -1,19 +1,4 @@
-const {
-  name,
-  slug,
-  scheme,
-  version,
-  orientation,
-  userInterfaceStyle,
-} = require('../app.config.js');
+const { icon, ios, android, web, plugins, ...sharedConfig } = require('../app.config.js');
 
 // Icons, permissions and file associations apply to native builds, which use the repository root.
-module.exports = {
-  name,
-  slug,
-  scheme,
-  version,
-  orientation,
-  userInterfaceStyle,
-  web: { output: 'single' },
-};
+module.exports = { ...sharedConfig, web: { output: web.output } };

@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { useConditionsStore } from '../store/conditions-store.js';
 import { useSettingsStore } from '../store/settings-store.js';
 
@@ -5,7 +6,8 @@ import { useSettingsStore } from '../store/settings-store.js';
 export function useDisplayContext() {
   return {
     conditions: useConditionsStore((state) => state.conditions),
-    unit: useSettingsStore((state) => state.unit),
+    // Deferred, so that Settings responds before the pace screens behind it re-render.
+    unit: useDeferredValue(useSettingsStore((state) => state.unit)),
     tempUnit: useSettingsStore((state) => state.tempUnit),
   };
 }

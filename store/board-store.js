@@ -1,7 +1,10 @@
 import { boolean, string } from 'yup';
 import { useShallow } from 'zustand/react/shallow';
+import { buildBoardRows } from '../domain/board.js';
 import { repBandSchema, repDistanceSchema, zoneSchema } from '../domain/schemas.js';
+import { useConditionsStore } from './conditions-store.js';
 import { createPersistedStore } from './persistence/create-persisted-store.js';
+import { useRosterStore } from './roster-store.js';
 
 const RECORD = {
   name: 'board',
@@ -38,4 +41,11 @@ export function useBoardOptions() {
       hasPacks,
     })),
   );
+}
+
+/** The board and its rows at this moment, for an action that need not re-render on each change. */
+export function getCurrentBoard() {
+  const board = useBoardStore.getState();
+  const { athletes } = useRosterStore.getState();
+  return { board, rows: buildBoardRows(athletes, board, useConditionsStore.getState().conditions) };
 }

@@ -1,8 +1,9 @@
-import { useCallback } from 'react';
+import { useCallback, useMemo } from 'react';
 import { View } from 'react-native';
+import { buildBoardRows } from '../../domain/board.js';
 import { isReferenceOnly } from '../../domain/heat.js';
 import { useDisplayContext } from '../../hooks/use-display-context.js';
-import { useBoardStore } from '../../store/board-store.js';
+import { useBoardOptions, useBoardStore } from '../../store/board-store.js';
 import { ConditionsChip } from '../conditions/conditions-chip.jsx';
 import { Footnote } from '../conditions/footnote.jsx';
 import { HeatWarning } from '../conditions/heat-warning.jsx';
@@ -14,26 +15,32 @@ import { Button } from '../shared/button.jsx';
 import { CardList } from '../shared/card-list.jsx';
 import { SectionHeading } from '../shared/section-heading.jsx';
 import { TextColumn } from '../shared/text-column.jsx';
-import { BoardRow, PackHeading } from './board-row.jsx';
+import { BoardRow } from './board-row.jsx';
 
 // Rows hold no state, so index keys let a new group or order update them instead of remounting.
 const getRowKey = (_row, index) => String(index);
 
-/** The board's controls above its `rows`. `note` is an optional element. */
-export function BoardList({ athletes, rows, options, note }) {
+/** The board's controls above the rows of `athletes`. `note` is an optional element. */
+export function BoardList({ athletes, note }) {
+  const options = useBoardOptions();
   const updateBoard = useBoardStore((state) => state.updateBoard);
   const { conditions, unit } = useDisplayContext();
-  const { repDistanceM, groupFilter, hasPacks } = options;
+  const { zone, repBand, repDistanceM, groupFilter, hasPacks } = options;
+  const rows = useMemo(
+    () => buildBoardRows(athletes, { zone, repBand, groupFilter }, conditions),
+    [athletes, zone, repBand, groupFilter, conditions],
+  );
   const isMuted = isReferenceOnly(conditions);
 
   const renderRow = useCallback(
     (row) => (
-      <>
-        {hasPacks && row.isPackLeader && (
-          <PackHeading packNumber={row.packNumber} repDistanceM={repDistanceM} />
-        )}
-        <BoardRow row={row} repDistanceM={repDistanceM} unit={unit} isMuted={isMuted} />
-      </>
+      <BoardRow
+        row={row}
+        hasPacks={hasPacks}
+        repDistanceM={repDistanceM}
+        unit={unit}
+        isMuted={isMuted}
+      />
     ),
     [hasPacks, repDistanceM, unit, isMuted],
   );

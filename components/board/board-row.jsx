@@ -6,7 +6,7 @@ import { describePaceRange } from '../../domain/pace-format.js';
 import { AppText } from '../shared/app-text.jsx';
 import { TextColumn } from '../shared/text-column.jsx';
 
-export function PackHeading({ packNumber, repDistanceM }) {
+function PackHeading({ packNumber, repDistanceM }) {
   return (
     <View className="flex-row justify-between border-b border-border bg-raised px-3.5 py-1.5">
       <AppText variant="overline" tone="muted" headingLevel={2}>
@@ -19,7 +19,7 @@ export function PackHeading({ packNumber, repDistanceM }) {
   );
 }
 
-export const BoardRow = memo(function BoardRow({ row, repDistanceM, unit, isMuted }) {
+export const BoardRow = memo(function BoardRow({ row, hasPacks, repDistanceM, unit, isMuted }) {
   const { athlete, band } = row;
   const { value, detail } = formatBoardCells(band, repDistanceM, unit);
   const target = repDistanceM
@@ -27,21 +27,26 @@ export const BoardRow = memo(function BoardRow({ row, repDistanceM, unit, isMute
     : '';
 
   return (
-    <View
-      accessible
-      role="group"
-      aria-label={`${athlete.name}, ${target}${describePaceRange(band, unit)}`}
-      className="flex-row flex-wrap items-center gap-x-2 px-3.5 py-1.5"
-    >
-      <TextColumn>
-        <AppText variant="bodyStrong">{athlete.name}</AppText>
-        <AppText variant="caption" tone="muted">
-          {detail}
+    <>
+      {hasPacks && row.isPackLeader && (
+        <PackHeading packNumber={row.packNumber} repDistanceM={repDistanceM} />
+      )}
+      <View
+        accessible
+        role="group"
+        aria-label={`${athlete.name}, ${target}${describePaceRange(band, unit)}`}
+        className="flex-row flex-wrap items-center gap-x-2 px-3.5 py-1.5"
+      >
+        <TextColumn>
+          <AppText variant="bodyStrong">{athlete.name}</AppText>
+          <AppText variant="caption" tone="muted">
+            {detail}
+          </AppText>
+        </TextColumn>
+        <AppText variant="title" tone={isMuted ? 'muted' : 'text'}>
+          {value}
         </AppText>
-      </TextColumn>
-      <AppText variant="title" tone={isMuted ? 'muted' : 'text'}>
-        {value}
-      </AppText>
-    </View>
+      </View>
+    </>
   );
 });

@@ -1,7 +1,7 @@
 import { buildBoardCard } from '../../domain/cards.js';
-import { useBoardRows } from '../../hooks/use-board-rows.js';
+import { filterByGroup } from '../../domain/roster.js';
 import { useDisplayContext } from '../../hooks/use-display-context.js';
-import { useBoardOptions, useBoardStore } from '../../store/board-store.js';
+import { getCurrentBoard, useBoardStore } from '../../store/board-store.js';
 import { useRosterStore } from '../../store/roster-store.js';
 import { openSharePreview } from '../../store/share-store.js';
 import { EmptyRoster } from '../roster/empty-roster.jsx';
@@ -16,8 +16,9 @@ import { TimeWorkoutButton } from './time-workout-button.jsx';
 
 export function BoardScreen() {
   const athletes = useRosterStore((state) => state.athletes);
-  const options = useBoardOptions();
-  const rows = useBoardRows(athletes, options);
+  const isEmpty = useBoardStore(
+    ({ groupFilter }) => filterByGroup(athletes, groupFilter).length === 0,
+  );
   const display = useDisplayContext();
 
   if (athletes.length === 0) {
@@ -31,9 +32,7 @@ export function BoardScreen() {
     );
   }
 
-  const isEmpty = rows.length === 0;
-  const buildCard = () =>
-    buildBoardCard({ board: useBoardStore.getState(), rows, date: new Date() }, display);
+  const buildCard = () => buildBoardCard({ ...getCurrentBoard(), date: new Date() }, display);
 
   return (
     <Screen
@@ -42,7 +41,7 @@ export function BoardScreen() {
       actions={<PrintButton disabled={isEmpty} buildCard={buildCard} />}
       footer={
         <ButtonRow>
-          <TimeWorkoutButton rows={rows} options={options} />
+          <TimeWorkoutButton disabled={isEmpty} />
           <Button
             label="Share board"
             icon="share-variant-outline"
@@ -54,8 +53,6 @@ export function BoardScreen() {
     >
       <BoardList
         athletes={athletes}
-        rows={rows}
-        options={options}
 
         note={<BoardNote />}
       />

@@ -13,13 +13,14 @@ const DISTANCE_OPTIONS = REP_DISTANCES_M.map(buildDistanceOption);
 
 const openStopwatch = () => router.push('/stopwatch');
 
-/** Opens the stopwatch for the board's `rows`, asking for a rep distance if the board has none. */
-export function TimeWorkoutButton({ rows, options }) {
+/** Opens the stopwatch for the board, asking for a rep distance if the board has none. */
+export function TimeWorkoutButton({ disabled }) {
   const isInProgress = useStopwatchStore(
     ({ workout, events }) => workout !== null && hasStarted(events),
   );
   const prepareWorkout = useStopwatchStore((state) => state.prepareWorkout);
   const updateBoard = useBoardStore((state) => state.updateBoard);
+  const boardDistanceM = useBoardStore((state) => state.repDistanceM);
   const conditions = useConditionsStore((state) => state.conditions);
   const [isAskingDistance, setIsAskingDistance] = useState(false);
 
@@ -35,7 +36,8 @@ export function TimeWorkoutButton({ rows, options }) {
 
   function timeWorkout(repDistanceM) {
     updateBoard({ repDistanceM });
-    prepareWorkout({ boardRows: rows, workout: { ...options, repDistanceM }, conditions });
+    const { board, rows } = getCurrentBoard();
+    prepareWorkout({ boardRows: rows, workout: board, conditions });
     openStopwatch();
   }
 
@@ -45,10 +47,8 @@ export function TimeWorkoutButton({ rows, options }) {
         label="Time workout"
         icon="timer-play-outline"
         variant="secondary"
-        disabled={rows.length === 0}
-        onPress={() =>
-          options.repDistanceM ? timeWorkout(options.repDistanceM) : setIsAskingDistance(true)
-        }
+        disabled={disabled}
+        onPress={() => (boardDistanceM ? timeWorkout(boardDistanceM) : setIsAskingDistance(true))}
       />
       {isAskingDistance && (
         <OptionSheet

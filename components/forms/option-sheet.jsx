@@ -4,6 +4,9 @@ import { Icon } from '../shared/icon.jsx';
 import { ListRow } from '../shared/list-row.jsx';
 import { Sheet } from '../shared/sheet.jsx';
 
+/** A sheet's height follows its first render, which must therefore fill the screen. */
+const MAX_VISIBLE_OPTION_COUNT = 14;
+
 const getOptionKey = (option) => String(option.value);
 
 /** A single choice among `options`, each `{ value, label, description?, leading? }`. */
@@ -27,7 +30,15 @@ export function OptionList({ options, value, onSelect, ...listProps }) {
     [value, onSelect],
   );
 
-  return <CardList items={options} getKey={getOptionKey} renderRow={renderRow} {...listProps} />;
+  return (
+    <CardList
+      items={options}
+      getKey={getOptionKey}
+      initialNumToRender={MAX_VISIBLE_OPTION_COUNT}
+      renderRow={renderRow}
+      {...listProps}
+    />
+  );
 }
 
 /** An OptionList in a sheet that closes on selection. */

@@ -1,7 +1,29 @@
-import { useCallback } from 'react';
+import { createContext, useCallback, useContext, useState } from 'react';
 import { FlatList, View } from 'react-native';
 
+// Mounted rows, in screen heights. At the top, where the header's controls re-render every row,
+// little more than the visible rows is mounted.
+const WINDOW_SIZE_AT_TOP = 1.25;
+const WINDOW_SIZE_SCROLLED = 7;
+const TOP_OFFSET_LIMIT = 10;
+
+const LastIndexContext = createContext(0);
+
 const getId = (item) => item.id;
+
+function CardCell({ index, onLayout, onFocusCapture, children }) {
+  const topClass = index === 0 ? 'rounded-t-[16px] border-t' : '';
+  const bottomClass = index === useContext(LastIndexContext) ? 'rounded-b-[16px]' : '';
+  return (
+    <View
+      className={`overflow-hidden border-x border-b border-border bg-card ${topClass} ${bottomClass}`}
+      onLayout={onLayout}
+      onFocusCapture={onFocusCapture}
+    >
+      {children}
+    </View>
+  );
+}
 
 /**
  * A screen's virtualised list, drawn as one card below a scrolling `header`. `renderRow` takes an
@@ -16,37 +38,27 @@ export function CardList({
   footer,
   ...listProps
 }) {
-  const lastIndex = items.length - 1;
-
-  const renderItem = useCallback(
-    ({ item, index }) => {
-      const topClass = index === 0 ? 'rounded-t-[16px] border-t' : '';
-      const bottomClass = index === lastIndex ? 'rounded-b-[16px]' : '';
-      return (
-        <View
-          className={`overflow-hidden border-x border-b border-border bg-card ${topClass} ${bottomClass}`}
-        >
-          {renderRow(item)}
-        </View>
-      );
-    },
-    [lastIndex, renderRow],
-  );
-
+  const [isAtTop, setIsAtTop] = useState(true);
+  const renderItem = useCallback(({ item }) => renderRow(item), [renderRow]);
   return (
-    <FlatList
-      data={items}
-      keyExtractor={getKey}
-      renderItem={renderItem}
-      ListHeaderComponent={header && <View className="gap-2.5 pb-3">{header}</View>}
-      ListEmptyComponent={empty}
-      ListFooterComponent={footer && <View className="gap-3 pt-3">{footer}</View>}
-      contentContainerClassName="w-full max-w-content grow self-center px-4 py-3"
-      initialNumToRender={12}
-      windowSize={3}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
-      {...listProps}
-    />
+    <LastIndexContext value={items.length - 1}>
+      <FlatList
+        data={items}
+        keyExtractor={getKey}
+        renderItem={renderItem}
+        CellRendererComponent={CardCell}
+        ListHeaderComponent={header && <View className="gap-2.5 pb-3">{header}</View>}
+        ListEmptyComponent={empty}
+        ListFooterComponent={footer && <View className="gap-3 pt-3">{footer}</View>}
+        contentContainerClassName="w-full max-w-content grow self-center px-4 py-3"
+        windowSize={isAtTop ? WINDOW_SIZE_AT_TOP : WINDOW_SIZE_SCROLLED}
+        scrollEventThrottle={16}
+        onScroll={({ nativeEvent }) => setIsAtTop(nativeEvent.contentOffset.y < TOP_OFFSET_LIMIT)}
+        strictMode
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        {...listProps}
+      />
+    </LastIndexContext>
   );
 }

@@ -2,8 +2,6 @@ import { useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { formatAthleteDetails } from '../../domain/athlete.js';
 import { sortByName } from '../../domain/roster.js';
-import { useBoardRows } from '../../hooks/use-board-rows.js';
-import { useBoardOptions } from '../../store/board-store.js';
 import { BoardList } from '../board/board-list.jsx';
 import { Notice } from '../feedback/notice.jsx';
 import { SegmentedControl } from '../forms/segmented-control.jsx';
@@ -64,11 +62,6 @@ function PacesPane({ athlete }) {
   );
 }
 
-function BoardPane({ athletes }) {
-  const options = useBoardOptions();
-  return <BoardList athletes={athletes} rows={useBoardRows(athletes, options)} options={options} />;
-}
-
 /** A read-only roster with its paces and board: one pane on a phone, two on a laptop. */
 export function RosterViewer({ athletes, isLive }) {
   const hasTwoPanes = useWindowDimensions().width >= MIN_TWO_PANE_WIDTH;
@@ -103,7 +96,7 @@ export function RosterViewer({ athletes, isLive }) {
         </View>
         {view === 'roster' && rosterPane}
         {view === 'paces' && <PacesPane athlete={athlete} />}
-        {view === 'board' && <BoardPane athletes={athletes} />}
+        {view === 'board' && <BoardList athletes={athletes} />}
       </View>
     </View>
   );

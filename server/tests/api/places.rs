@@ -41,7 +41,7 @@ async fn returns_the_name_and_coordinates() {
 }
 
 #[tokio::test]
-async fn ranks_nameMatches_by_population() {
+async fn ranks_equal_names_by_population() {
     assert_first_results(&[("Paris", "Paris, France"), ("Portland", "Portland, OR")]).await;
 }
 
