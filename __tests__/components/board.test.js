@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import * as paceFormat from '../../domain/pace-format.js';
+import { BoardRow } from '../../components/board/board-row.jsx';
 import {
   buildAthletes,
   buildConditions,
@@ -74,16 +74,14 @@ test('the zone and note survive a relaunch', async () => {
 });
 
 test('typing in the note re-renders no athlete row', async () => {
+  const renderRow = jest.spyOn(BoardRow, 'type');
   await launchBoard(buildAthletes(200));
-  // Each render of a row words its pace for screen readers.
-  const describePaceRange = jest.spyOn(paceFormat, 'describePaceRange');
-  await selectValue('Zone', 'Easy');
-  expect(describePaceRange).toHaveBeenCalled();
+  expect(renderRow).toHaveBeenCalled();
 
-  describePaceRange.mockClear();
+  renderRow.mockClear();
   await pressButton('Add a note');
   await fillField('Note for the team', 'Bring water');
-  expect(describePaceRange).not.toHaveBeenCalled();
+  expect(renderRow).not.toHaveBeenCalled();
 });
 
 test('a filter for a group without athletes has its own state', async () => {

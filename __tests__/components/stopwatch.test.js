@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import * as paceFormat from '../../domain/pace-format.js';
+import * as runnerCard from '../../components/stopwatch/runner-card.jsx';
 import { buildConditions, TEAM } from '../../test/support/fixtures.mjs';
 import {
   advanceTime,
@@ -124,15 +124,14 @@ test('the screen stays awake until the stopwatch closes', async () => {
 });
 
 test('the ticking clock re-renders no athlete row', async () => {
-  // Each render of a row formats its target.
-  const formatRepTarget = jest.spyOn(paceFormat, 'formatRepTarget');
+  const renderRow = jest.spyOn(runnerCard, 'RunnerCard');
   await pressAt(0, 'Start rep 1');
-  expect(formatRepTarget).toHaveBeenCalled();
+  expect(renderRow).toHaveBeenCalled();
 
-  formatRepTarget.mockClear();
+  renderRow.mockClear();
   await advanceTime(2500);
   expect(screen.getByRole('timer')).toHaveTextContent(/^0:02\./);
-  expect(formatRepTarget).not.toHaveBeenCalled();
+  expect(renderRow).not.toHaveBeenCalled();
 });
 
 test('ending saves one session for each athlete who finished a rep', async () => {

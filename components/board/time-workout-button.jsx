@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { REP_DISTANCES_M } from '../../domain/distances.js';
 import { hasStarted } from '../../domain/stopwatch.js';
-import { useBoardStore } from '../../store/board-store.js';
+import { getCurrentBoard, useBoardStore } from '../../store/board-store.js';
 import { useConditionsStore } from '../../store/conditions-store.js';
 import { useStopwatchStore } from '../../store/stopwatch-store.js';
 import { OptionSheet } from '../forms/option-sheet.jsx';

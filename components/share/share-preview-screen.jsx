@@ -69,7 +69,7 @@ function SharePreview({ card }) {
   const { image, hasFailed, isOffline, retryFetch } = useCardImage(card);
   const text = formatCardText(card);
   const shareText = () => sharing.shareText(text).catch(showShareError);
-  const shareImage = () => sharing.shareFile(image.file).catch(showShareError);
+  const shareImage = () => sharing.shareFile(image?.file).catch(showShareError);
 
   return (
     <Screen
