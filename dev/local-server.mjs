@@ -3,7 +3,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { execa } from 'execa';
 
 export const REPOSITORY_ROOT = path.dirname(import.meta.dirname);
-export const SERVER_DIRECTORY = path.join(REPOSITORY_ROOT, 'server');
+const SERVER_DIRECTORY = path.join(REPOSITORY_ROOT, 'server');
 export const DATABASE_URL =
   process.env.DATABASE_URL ?? 'postgres://postgres:postgres@localhost:5432/dewsplit';
 

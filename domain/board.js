@@ -4,7 +4,7 @@ import { filterByGroup } from './roster.js';
 import { compareNames, joinDetails } from './text.js';
 
 export const MAX_NOTE_LENGTH = 500;
-export const PACK_SPREAD_SEC_PER_MILE = 10;
+const PACK_SPREAD_SEC_PER_MILE = 10;
 
 /**
  * Lists `{ athlete, band, packNumber, isPackLeader }` for the athletes in `groupFilter`, fastest

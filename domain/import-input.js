@@ -1,4 +1,4 @@
-export const MAX_IMPORT_BYTE_COUNT = 1024 * 1024;
+const MAX_IMPORT_BYTE_COUNT = 1024 * 1024;
 
 /** Input that cannot be imported. The message is worded for the user. */
 export class ImportError extends Error {}

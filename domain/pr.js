@@ -3,8 +3,8 @@ import { formatDuration, parseDuration } from './duration.js';
 import { predictSeconds } from './paces.js';
 
 /** Inclusive bounds on the mile time that a PR is equivalent to. */
-export const MIN_EQUIVALENT_MILE_SECONDS = 180;
-export const MAX_EQUIVALENT_MILE_SECONDS = 480;
+const MIN_EQUIVALENT_MILE_SECONDS = 180;
+const MAX_EQUIVALENT_MILE_SECONDS = 480;
 
 /** The inclusive range of whole-second times accepted for `prDistance`. */
 export function getPrRange(prDistance) {

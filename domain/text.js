@@ -6,11 +6,11 @@ export function countCharacters(text) {
   return [...text].length;
 }
 
-/** Trims `text` and replaces each run of whitespace or control characters with one space. */
+/** Trims `text` and replaces whitespace, control characters and lone surrogates with one space. */
 export function normalizeLine(text) {
   return text
     .normalize('NFC')
-    .replace(/[\s\p{Cc}]+/gu, ' ')
+    .replace(/[\s\p{Cc}\p{Cs}]+/gu, ' ')
     .trim();
 }
 

@@ -56,7 +56,7 @@ export function EmailStep({ sendMutation }) {
         )}
         <Notice
           icon="shield-lock-outline"
-          message="Signing in uploads nothing. Athletes stay on this phone until you publish a link, and everything else works without an account."
+          message="Signing in sends only your email address. Athletes stay on this phone until you publish a link, and everything else works without an account."
         />
       </ScreenBody>
     </Screen>
