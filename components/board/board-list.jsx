@@ -65,6 +65,7 @@ export function BoardList({ athletes, note }) {
             <Chip
               label="Packs"
               role="checkbox"
+              className={note ? '' : 'grow'}
               icon={hasPacks ? 'checkbox-marked' : 'checkbox-blank-outline'}
               isSelected={hasPacks}
               onPress={() => updateBoard({ hasPacks: !hasPacks })}

@@ -104,6 +104,17 @@ export const SCENARIOS = [
   },
   { name: 'stopwatch', url: '/board', storedState, afterOpen: timeReps, expectedText: '5:04.6' },
   {
+    name: 'stopwatch-expired',
+    url: '/board',
+    storedState,
+    async afterOpen(page) {
+      await timeReps(page);
+      await page.clock.setFixedTime(Date.now() + 86_400_000);
+      await page.reload();
+    },
+    expectedText: 'A workout is still open',
+  },
+  {
     name: 'stopwatch-summary',
     url: '/board',
     storedState,
