@@ -75,7 +75,10 @@ enum PrDistance {
 }
 
 fn validate_unique_ids(athletes: &[Athlete], _context: &()) -> garde::Result {
-    let ids: HashSet<_> = athletes.iter().map(|athlete| &athlete.id).collect();
+    let ids: HashSet<_> = athletes
+        .iter()
+        .map(|athlete| athlete.id.to_ascii_lowercase())
+        .collect();
     require_condition(ids.len() == athletes.len(), "contains a duplicate id")
 }
 

@@ -136,3 +136,17 @@ async fn refused_update_leaves_the_roster_unchanged() {
         build_roster(1)
     );
 }
+
+#[tokio::test]
+async fn ids_that_differ_only_in_case_are_duplicates() {
+    const ID: &str = "6f9619ff-8b86-4011-b42d-00c04fc964ff";
+    let server = TestServer::start().await;
+    let coach = sign_in(&server, EMAIL).await;
+    let mut roster = build_roster_with("/athletes/0/id", json!(ID));
+    roster["athletes"][1]["id"] = json!(ID.to_uppercase());
+
+    let body = assert_error(post_roster(&coach, &roster).await, 422, "invalid_body").await;
+
+    let message = body["message"].as_str().unwrap();
+    assert!(message.contains("duplicate id"), "{message}");
+}
