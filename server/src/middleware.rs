@@ -26,14 +26,15 @@ pub const NOT_FOUND: ApiError =
 
 /// Keeps a response with personal data out of caches and search indexes, and its URL out of
 /// Referer headers.
+pub const PRIVACY_HEADERS: [(&str, &str); 4] = [
+    ("cache-control", "no-store"),
+    ("referrer-policy", "no-referrer"),
+    ("x-content-type-options", "nosniff"),
+    ("x-robots-tag", "noindex"),
+];
+
 pub async fn add_privacy_headers(response: Response) -> impl IntoResponse {
-    let headers = [
-        ("cache-control", "no-store"),
-        ("referrer-policy", "no-referrer"),
-        ("x-content-type-options", "nosniff"),
-        ("x-robots-tag", "noindex"),
-    ];
-    (headers, response)
+    (PRIVACY_HEADERS, response)
 }
 
 /// Adds the fallbacks and the middleware that apply to every route.

@@ -13,6 +13,7 @@ use utoipa_axum::router::OpenApiRouter;
 use crate::Config;
 use crate::client_address::ClientAddressExtractor;
 use crate::error::ApiError;
+use crate::middleware::PRIVACY_HEADERS;
 use crate::openapi::{add_error_response, list_operations};
 
 const MINUTE: Duration = Duration::from_secs(60);
@@ -46,7 +47,7 @@ pub fn limit_by_client_address<S: Clone + Send + Sync + 'static>(
     }
     router.route_layer(
         GovernorLayer::new(governor_config)
-            .error_handler(|error| ApiError::from(error).into_response()),
+            .error_handler(|error| (PRIVACY_HEADERS, ApiError::from(error)).into_response()),
     )
 }
 

@@ -3,7 +3,8 @@
 use std::num::NonZeroU32;
 
 use crate::support::auth::{EMAIL, OTHER_EMAIL, request_code};
-use crate::support::{TestServer, assert_error, get_retry_after};
+use crate::support::rosters::UNKNOWN_ROSTER_PATH;
+use crate::support::{TestServer, assert_error, assert_privacy_headers, get_retry_after};
 
 /// Reports whether two requests with these X-Forwarded-For values count as the same client.
 async fn is_same_client(trusted_proxy_count: usize, first: &str, second: &str) -> bool {
@@ -34,6 +35,20 @@ async fn request_over_the_limit_gets_a_json_429_with_retry_after() {
     assert!((1..=60).contains(&retry_after), "{retry_after}");
     let body = assert_error(response, 429, "rate_limited").await;
     assert_eq!(body["retryAfterSeconds"], retry_after);
+}
+
+#[tokio::test]
+async fn rate_limited_roster_response_has_privacy_headers() {
+    let server =
+        TestServer::start_with(|config| config.roster_requests_per_minute = NonZeroU32::MIN).await;
+    server.get(UNKNOWN_ROSTER_PATH).await;
+
+    for path in [UNKNOWN_ROSTER_PATH, "/r/0123456789", "/me"] {
+        let response = server.get(path).await;
+
+        assert_eq!(response.status(), 429, "{path}");
+        assert_privacy_headers(&response);
+    }
 }
 
 #[tokio::test]
