@@ -18,7 +18,8 @@ use super::graphics::{Align, Block, Fonts};
 use super::request::{CardRequest, CardRow, CardType};
 
 const MIN_CARD_WIDTH: f32 = 1080.0;
-/// Bounds the memory that a card takes on the server and on the phone that decodes it.
+/// The side length towards which a multi-column card is scaled down. `MIN_CARD_WIDTH` takes
+/// precedence, so only the request's text limits bound the height of a single-column card.
 const MAX_CARD_SIDE: f32 = 4096.0;
 const MARGIN: f32 = 56.0;
 const GAP: f32 = 28.0;

@@ -88,6 +88,17 @@ async fn card_of_very_long_rows_is_scaled_down_to_4096_pixels() {
 }
 
 #[tokio::test]
+async fn single_column_card_over_4096_pixels_tall_is_not_scaled_down() {
+    let row = json!({ "label": "⸻".repeat(80), "value": "W".repeat(40) });
+    let request = json!({ "type": "board", "title": "Reps", "rows": vec![row; 12] });
+
+    let card = request_card(&TestServer::start().await, &request).await;
+
+    assert_eq!(card.width, 1080);
+    assert!(card.height > 4096, "height {}", card.height);
+}
+
+#[tokio::test]
 async fn request_with_251_rows_is_rejected() {
     assert_invalid_field(
         &TestServer::start().await,

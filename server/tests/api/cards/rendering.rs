@@ -168,6 +168,17 @@ async fn long_names_and_note_wrap_without_touching_values() {
 }
 
 #[tokio::test]
+async fn blank_lines_of_a_note_are_dropped() {
+    let server = TestServer::start().await;
+    let build_request = |note| merge_fields(build_board_request(1), json!({ "note": note }));
+
+    let actual = request_card(&server, &build_request("Warm up\n\n \r\nDrink")).await;
+
+    let expected = request_card(&server, &build_request("Warm up\nDrink")).await;
+    assert!(actual.rgb_bytes == expected.rgb_bytes);
+}
+
+#[tokio::test]
 async fn long_names_wrap_in_narrow_columns() {
     let names = [
         LONG_NAME,
