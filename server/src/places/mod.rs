@@ -42,10 +42,13 @@ pub struct Gazetteer {
 impl Gazetteer {
     /// Returns the process's gazetteer. The first call builds it.
     pub fn load() -> &'static Self {
-        static GAZETTEER: LazyLock<Gazetteer> = LazyLock::new(|| Gazetteer {
-            names: NameSearch::new(&PLACES, &assets::read_regions()),
-            zip_codes: ZipCodeIndex::new(&PLACES, assets::read_zip_codes()),
-            towns: TownIndex::new(&PLACES),
+        static GAZETTEER: LazyLock<Gazetteer> = LazyLock::new(|| {
+            let regions = assets::read_regions();
+            Gazetteer {
+                names: NameSearch::new(&PLACES, &regions),
+                zip_codes: ZipCodeIndex::new(&PLACES, &regions, assets::read_zip_codes()),
+                towns: TownIndex::new(&PLACES),
+            }
         });
         &GAZETTEER
     }

@@ -79,12 +79,20 @@ impl RegionIndex {
         Some(matches)
     }
 
-    /// Returns each region's weakest match to `qualifiers`. Ignores a qualifier that matches no
-    /// region, such as a county, and returns `None` if none remains.
+    /// Returns each region's weakest match to `qualifiers`, or `None` if none matches a region.
+    /// Reduces from the right and skips a qualifier that would leave no region, such as a county.
     pub fn match_qualifiers(&self, qualifiers: &[Vec<String>]) -> Option<Vec<RegionMatch>> {
         qualifiers
             .iter()
+            .rev()
             .filter_map(|words| self.match_qualifier(words))
-            .reduce(|left, right| left.into_iter().zip(right).map(|(a, b)| a.min(b)).collect())
+            .reduce(|right, left| intersect_matches(&left, &right).unwrap_or(right))
     }
+}
+
+/// Returns each region's weaker match, or `None` if no region matches in both `left` and `right`.
+fn intersect_matches(left: &[RegionMatch], right: &[RegionMatch]) -> Option<Vec<RegionMatch>> {
+    let matches: Vec<_> = left.iter().zip(right).map(|(a, b)| *a.min(b)).collect();
+    let has_match = matches.iter().any(|entry| *entry != RegionMatch::None);
+    has_match.then_some(matches)
 }

@@ -75,6 +75,18 @@ async fn ignores_a_county() {
 }
 
 #[tokio::test]
+async fn ignores_a_county_whose_name_matches_another_region() {
+    assert_first_results(&[
+        ("Orlando, Orange, FL", "Orlando, FL"),
+        ("Irvine, Orange, CA", "Irvine, CA"),
+        ("Grand Rapids, Kent, MI", "Grand Rapids, MI"),
+        ("Beaverton, Washington, OR", "Beaverton, OR"),
+        ("Beaverton, Washington, OR, USA", "Beaverton, OR"),
+    ])
+    .await;
+}
+
+#[tokio::test]
 async fn ignores_case_accents_punctuation_and_spaces() {
     assert_first_results(&[
         ("SAO PAULO", "São Paulo, Brazil"),
@@ -142,6 +154,24 @@ async fn reads_a_zip_code_as_american_text() {
         ("00901", "San Juan, Puerto Rico"),
     ])
     .await;
+}
+
+#[tokio::test]
+async fn finds_a_zip_code_followed_by_the_united_states() {
+    assert_first_results(&[
+        ("78701, USA", "Austin, TX"),
+        ("02134 US", "Allston, MA"),
+        ("78701, United States", "Austin, TX"),
+        ("78701-1234, U.S.A.", "Austin, TX"),
+        ("78701, Unit", "Austin, TX"),
+        ("Portland 04101, USA", "Portland, ME"),
+    ])
+    .await;
+}
+
+#[tokio::test]
+async fn ignores_a_postal_code_followed_by_another_country() {
+    assert_first_results(&[("Paris 75001, France", "Paris, France")]).await;
 }
 
 #[tokio::test]
