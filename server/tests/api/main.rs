@@ -3,6 +3,7 @@
 
 mod account;
 mod cards;
+mod contract;
 mod courses;
 mod faults;
 mod http;

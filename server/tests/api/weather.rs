@@ -2,7 +2,7 @@
 
 mod cache;
 mod failures;
-mod fixture;
+pub mod fixture;
 
 use chrono::{DateTime, TimeDelta, Utc};
 use serde_json::{Value, json};

@@ -64,7 +64,7 @@ pub async fn wait_until(condition: impl AsyncFn() -> bool) {
             sleep(Duration::from_millis(20)).await;
         }
     };
-    timeout(TEST_TIMEOUT, polling)
-        .await
-        .expect("the condition never became true");
+    timeout(TEST_TIMEOUT, polling).await.unwrap_or_else(|_| {
+        panic!("condition is still false after TEST_TIMEOUT ({TEST_TIMEOUT:?})")
+    });
 }

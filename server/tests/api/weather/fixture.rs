@@ -1,6 +1,7 @@
 //! A server whose weather service is a mock.
 
 use chrono::{DurationRound, TimeDelta, Utc};
+use dewsplit_server::Config;
 use serde_json::{Value, json};
 use wiremock::matchers::method;
 use wiremock::{Mock, MockServer, Request, ResponseTemplate};
@@ -17,7 +18,7 @@ pub struct Fixture {
 
 impl Fixture {
     pub async fn start() -> Self {
-        Self::start_with_response(build_response()).await
+        Self::start_with_config(|_| {}).await
     }
 
     /// The weather service responds with a valid body that `edit` has altered.
@@ -28,12 +29,21 @@ impl Fixture {
     }
 
     pub async fn start_with_response(response: ResponseTemplate) -> Self {
+        let fixture = Self::start().await;
+        fixture.set_response(response).await;
+        fixture
+    }
+
+    pub async fn start_with_config(configure: impl FnOnce(&mut Config)) -> Self {
         let upstream = MockServer::builder().start().await;
         let url = upstream.uri().parse().unwrap();
-        let server =
-            TestServer::start_with(|config| config.weather.weather_api_url = Some(url)).await;
+        let server = TestServer::start_with(|config| {
+            config.weather.weather_api_url = Some(url);
+            configure(config);
+        })
+        .await;
         let fixture = Self { server, upstream };
-        fixture.set_response(response).await;
+        fixture.set_response(build_response()).await;
         fixture
     }
 
