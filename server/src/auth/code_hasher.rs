@@ -6,7 +6,7 @@ use std::time::Duration;
 use argon2::password_hash::{Error, PasswordHasher, PasswordVerifier};
 use argon2::{Argon2, Params};
 use axum::http::StatusCode;
-use tokio::sync::Semaphore;
+use tokio::sync::{OwnedSemaphorePermit, Semaphore};
 use tokio::task::spawn_blocking;
 use tokio::time::timeout;
 
@@ -41,14 +41,28 @@ impl CodeHasher {
         }
     }
 
-    pub async fn hash_code(&self, code: String) -> ApiResult<String> {
+    /// Fails with `overloaded` if no permit is available within `QUEUE_TIMEOUT`.
+    pub async fn acquire_permit(&self) -> ApiResult<HashPermit> {
+        timeout(QUEUE_TIMEOUT, self.semaphore.clone().acquire_owned())
+            .await
+            .map_err(|_| OVERLOADED)?
+            .map(HashPermit)
+            .map_err(ApiError::internal)
+    }
+}
+
+/// Allows the computation of one hash.
+pub struct HashPermit(OwnedSemaphorePermit);
+
+impl HashPermit {
+    pub async fn hash_code(self, code: String) -> ApiResult<String> {
         let result = self
             .run_job(move || Argon2::from(PARAMS).hash_password(code.as_bytes()))
             .await?;
         Ok(result.map_err(ApiError::internal)?.to_string())
     }
 
-    pub async fn verify_code(&self, code: String, code_hash: String) -> ApiResult<bool> {
+    pub async fn verify_code(self, code: String, code_hash: String) -> ApiResult<bool> {
         let result = self
             .run_job(move || {
                 Argon2::from(PARAMS).verify_password(code.as_bytes(), code_hash.as_str())
@@ -62,15 +76,12 @@ impl CodeHasher {
     }
 
     async fn run_job<T: Send + 'static>(
-        &self,
+        self,
         job: impl FnOnce() -> T + Send + 'static,
     ) -> ApiResult<T> {
-        let permit = timeout(QUEUE_TIMEOUT, self.semaphore.clone().acquire_owned())
-            .await
-            .map_err(|_| OVERLOADED)?;
         // The job owns the permit because it keeps running after its request is cancelled.
         spawn_blocking(move || {
-            let _permit = permit;
+            let _permit = self.0;
             job()
         })
         .await

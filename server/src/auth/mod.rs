@@ -96,7 +96,8 @@ async fn issue_code(state: AuthState, email: EmailAddress) -> ApiResult<()> {
 /// Returns the hash of the code that it sent.
 async fn send_new_code(state: &AuthState, email: EmailAddress) -> ApiResult<String> {
     let code = format!("{:06}", rand::random_range(0..1_000_000));
-    let code_hash = state.hasher.hash_code(code.clone()).await?;
+    let permit = state.hasher.acquire_permit().await?;
+    let code_hash = permit.hash_code(code.clone()).await?;
     state.mailer.send_code(email, &code).await?;
     Ok(code_hash)
 }
@@ -131,17 +132,17 @@ struct SessionToken {
             never requested), `no_tries_left` or `invalid_json`"),
     (status = TOO_MANY_REQUESTS, body = ApiError,
         description = "`too_many_failures` or `rate_limited`"),
+    (status = SERVICE_UNAVAILABLE, body = ApiError,
+        description = "`overloaded` (no try is counted), `database_unavailable` or `timeout`"),
 ))]
 async fn verify_code(
     State(state): State<AuthState>,
     ValidJson(VerifyRequest { email, code }): ValidJson<VerifyRequest>,
 ) -> ApiResult<Json<SessionToken>> {
+    // The permit comes first, so that an `overloaded` response does not consume a try.
+    let permit = state.hasher.acquire_permit().await?;
     let counted_try = code_store::count_try(&state.pool, &email).await?;
-    if !state
-        .hasher
-        .verify_code(code, counted_try.code_hash)
-        .await?
-    {
+    if !permit.verify_code(code, counted_try.code_hash).await? {
         let error = ApiError::new(StatusCode::BAD_REQUEST, "wrong_code", "the code is wrong");
         return Err(error.with_remaining_tries(counted_try.remaining_tries));
     }

@@ -20,6 +20,7 @@ use self::graphics::FontCatalog;
 use self::pool::WorkerPool;
 use self::renderer::Renderer;
 use self::request::CardRequest;
+pub use self::request::MAX_ATTRIBUTION_LENGTH;
 use crate::Config;
 use crate::error::{ApiError, ApiResult};
 use crate::extract::ValidJson;

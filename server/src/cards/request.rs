@@ -4,6 +4,8 @@ use garde::Validate;
 use serde::Deserialize;
 use utoipa::ToSchema;
 
+pub const MAX_ATTRIBUTION_LENGTH: usize = 200;
+
 #[derive(Deserialize, Validate, ToSchema)]
 #[serde(rename_all = "camelCase")]
 pub struct CardRequest {
@@ -26,7 +28,7 @@ pub struct CardRequest {
     #[garde(skip)]
     pub temp_unit: Option<TemperatureUnit>,
     /// The weather source's credit.
-    #[garde(length(chars, max = 200))]
+    #[garde(length(chars, max = MAX_ATTRIBUTION_LENGTH))]
     #[schema(max_length = 200)]
     pub attribution: Option<String>,
     #[garde(length(chars, max = 600))]

@@ -7,6 +7,7 @@ mod upstream;
 
 use std::sync::Arc;
 
+use anyhow::ensure;
 use axum::Json;
 use axum::extract::State;
 use chrono::Utc;
@@ -20,6 +21,7 @@ use utoipa_axum::routes;
 use self::position::Position;
 use self::report::ForecastHour;
 use self::service::WeatherService;
+use crate::cards::MAX_ATTRIBUTION_LENGTH;
 use crate::config::{Config, parse_http_url};
 use crate::error::{ApiError, ApiResult};
 use crate::extract::ValidQuery;
@@ -37,7 +39,17 @@ pub struct WeatherConfig {
 
     /// Credit that the app shows beside fetched weather.
     #[arg(long, env, default_value = "Weather data by Open-Meteo (CC BY 4.0)")]
+    #[arg(value_parser = parse_attribution)]
     pub weather_attribution: String,
+}
+
+/// The app copies the attribution into card requests, so their length limit applies.
+fn parse_attribution(value: &str) -> anyhow::Result<String> {
+    ensure!(
+        value.chars().count() <= MAX_ATTRIBUTION_LENGTH,
+        "expected at most {MAX_ATTRIBUTION_LENGTH} characters"
+    );
+    Ok(value.to_owned())
 }
 
 /// Includes `GET /places`, which shares the gazetteer.

@@ -1,14 +1,20 @@
 //! Outages of PostgreSQL and SMTP.
 
 use dewsplit_server::Config;
+use futures_util::future::join_all;
 use secrecy::SecretString;
+use serde_json::json;
+use tokio::sync::Barrier;
 
-use crate::support::auth::{EMAIL, OTHER_EMAIL, receive_code, request_code, verify_code};
+use crate::support::auth::{EMAIL, OTHER_EMAIL, receive_code, request_code, sign_in, verify_code};
 use crate::support::proxy::{FaultProxy, ProxyMode};
-use crate::support::rosters::{UNKNOWN_ROSTER_PATH, build_roster, put_roster, set_up_link};
+use crate::support::rosters::{
+    UNKNOWN_ROSTER_PATH, build_roster, publish_roster, put_roster, set_up_link,
+};
 use crate::support::smtp::REJECTED_EMAIL;
 use crate::support::websocket::EventSocket;
-use crate::support::{TestServer, assert_error, wait_until};
+use crate::support::{TestServer, assert_error, read_json, wait_until};
+use crate::weather::fixture::{FORECAST_PATH, Fixture, WEATHER_PATH};
 
 /// The pool has one connection, so a single leaked connection prevents recovery.
 async fn start_with_proxy(
@@ -53,13 +59,24 @@ async fn database_routes_answer_503_while_postgres_is_down() {
 
 #[tokio::test]
 async fn other_routes_work_while_postgres_is_down() {
-    let (server, proxy) = start_with_proxy(|config| &mut config.database_url).await;
+    let proxy = FaultProxy::default();
+    let fixture =
+        Fixture::start_with_config(|config| proxy.intercept_url(&mut config.database_url)).await;
+    let server = &fixture.server;
 
     proxy.set_mode(ProxyMode::Disconnect);
 
-    for path in ["/courses.json", "/places?q=Eugene", "/openapi.json"] {
+    for path in [
+        WEATHER_PATH,
+        FORECAST_PATH,
+        "/courses.json",
+        "/places?q=Eugene",
+        "/openapi.json",
+    ] {
         assert_eq!(server.get(path).await.status(), 200, "{path}");
     }
+    let card = json!({ "type": "board", "title": "Sub-T", "rows": [] });
+    assert_eq!(server.post_json("/cards", &card).await.status(), 200);
 }
 
 #[tokio::test]
@@ -76,9 +93,39 @@ async fn first_request_after_an_outage_succeeds() {
 }
 
 #[tokio::test]
+async fn concurrent_updates_get_503_during_an_outage_and_succeed_after_it() {
+    const CLIENT_COUNT: usize = 6;
+    let (server, proxy) = start_with_proxy(|config| &mut config.database_url).await;
+    let coach = sign_in(&server, EMAIL).await;
+    let mut paths = Vec::new();
+    for _ in 0..CLIENT_COUNT {
+        paths.push(publish_roster(&coach, &build_roster(0)).await);
+    }
+    let table_lock = server.database.lock_table("rosters").await;
+    let all_clients_failed = Barrier::new(CLIENT_COUNT + 1);
+
+    let clients = paths.iter().zip(1..).map(async |(path, athlete_count)| {
+        let roster = build_roster(athlete_count);
+        let response = put_roster(&coach, path, &roster).await;
+        assert_error(response, 503, "database_unavailable").await;
+        all_clients_failed.wait().await;
+
+        assert_eq!(put_roster(&coach, path, &roster).await.status(), 200);
+        assert_eq!(read_json(server.get(path).await, 200).await, roster);
+    });
+    tokio::join!(join_all(clients), async {
+        server.database.wait_for_blocked_query().await;
+        proxy.set_mode(ProxyMode::Disconnect);
+        all_clients_failed.wait().await;
+        drop(table_lock);
+        proxy.set_mode(ProxyMode::Forward);
+    });
+}
+
+#[tokio::test]
 async fn connection_that_stalls_during_a_query_times_out_and_is_replaced() {
     let (server, proxy) = start_with_proxy(|config| &mut config.database_url).await;
-    let _table_lock = server.database.lock_rosters_table().await;
+    let _table_lock = server.database.lock_table("rosters").await;
 
     let (response, ()) = tokio::join!(server.get(UNKNOWN_ROSTER_PATH), async {
         server.database.wait_for_blocked_query().await;

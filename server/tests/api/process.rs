@@ -38,6 +38,7 @@ async fn invalid_setting_is_named_without_its_password() {
         ("SMTP_URL", "user:{password}@127.0.0.1:0"),
         ("SMTP_URL", "smtp://user:{password}@127.0.0.1:0?tls=maybe"),
         ("WEATHER_API_URL", "ftp://user:{password}@127.0.0.1:0"),
+        ("WEATHER_ATTRIBUTION", &"a".repeat(201)),
         ("PUBLIC_URL", "https://dewsplit.test/api"),
         ("LISTEN_ADDRESS", "8080"),
         ("MAIL_FROM", "Dewsplit"),
@@ -51,6 +52,15 @@ async fn invalid_setting_is_named_without_its_password() {
         assert!(output.lines().next().unwrap().contains(name), "{output}");
         assert!(!output.contains(PASSWORD), "{output}");
     }
+}
+
+#[tokio::test]
+async fn attribution_of_200_code_points_is_accepted() {
+    let attribution = "©".repeat(200);
+
+    let (_process, server) = ServerProcess::start(&[("WEATHER_ATTRIBUTION", &attribution)]).await;
+
+    assert_eq!(server.get("/health").await.status(), 200);
 }
 
 #[tokio::test]
@@ -92,7 +102,7 @@ async fn replicas_start_concurrently_on_a_missing_database() {
 #[tokio::test]
 async fn sigterm_lets_a_request_in_progress_finish() {
     let (process, server) = ServerProcess::start(&[]).await;
-    let table_lock = server.database.lock_rosters_table().await;
+    let table_lock = server.database.lock_table("rosters").await;
 
     let (response, ()) = tokio::join!(server.get(UNKNOWN_ROSTER_PATH), async {
         server.database.wait_for_blocked_query().await;

@@ -2,12 +2,13 @@
 
 use std::num::NonZeroU32;
 
-use futures_util::future::join_all;
+use futures_util::future::{join_all, select_all};
+use serde_json::Value;
 
 use crate::support::auth::{
     EMAIL, OTHER_EMAIL, derive_wrong_code, receive_code, request_code, verify_code,
 };
-use crate::support::{TestServer, assert_error, count_status, get_retry_after, read_json};
+use crate::support::{TestServer, assert_error, count_status, get_retry_after};
 
 /// Raises the limit per client address, which would otherwise apply first.
 async fn start_server() -> TestServer {
@@ -15,6 +16,16 @@ async fn start_server() -> TestServer {
         config.sign_in_requests_per_minute = NonZeroU32::new(1000).unwrap();
     })
     .await
+}
+
+/// Returns the first response body that is not `overloaded`, which a slow machine can cause.
+async fn verify_code_with_retry(server: &TestServer, code: &str) -> Value {
+    loop {
+        let body: Value = verify_code(server, EMAIL, code).await.json().await.unwrap();
+        if body["code"] != "overloaded" {
+            return body;
+        }
+    }
 }
 
 /// Requests a code, submits `failure_count` wrong ones and returns the correct one.
@@ -71,13 +82,29 @@ async fn fifty_parallel_guesses_get_five_tries() {
     let server = start_server().await;
     let wrong_code = derive_wrong_code(&receive_code(&server, EMAIL).await);
 
-    let guesses =
-        (0..50).map(async |_| read_json(verify_code(&server, EMAIL, wrong_code).await, 400).await);
+    let guesses = (0..50).map(|_| verify_code_with_retry(&server, wrong_code));
     let errors = join_all(guesses).await;
 
     let count_errors = |code| errors.iter().filter(|error| error["code"] == code).count();
     assert_eq!(count_errors("wrong_code"), 5);
     assert_eq!(count_errors("no_tries_left"), 45);
+}
+
+#[tokio::test]
+async fn overloaded_response_does_not_consume_a_try() {
+    let server = start_server().await;
+    let wrong_code = derive_wrong_code(&receive_code(&server, EMAIL).await);
+    let table_lock = server.database.lock_table("sign_in_codes").await;
+
+    // Two guesses hold both hash permits while they wait for the table lock.
+    let guesses = (0..3).map(|_| Box::pin(verify_code(&server, EMAIL, wrong_code)));
+    let (first_response, _, blocked_guesses) = select_all(guesses).await;
+    drop(table_lock);
+    join_all(blocked_guesses).await;
+
+    assert_error(first_response, 503, "overloaded").await;
+    let sql = "SELECT sum(try_count) FROM sign_in_codes";
+    assert_eq!(server.database.query_count(sql).await, 2);
 }
 
 #[tokio::test]

@@ -1,5 +1,5 @@
 use sqlx::migrate::MigrateDatabase;
-use sqlx::{Connection, Executor, PgConnection, Postgres};
+use sqlx::{AssertSqlSafe, Connection, Executor, PgConnection, Postgres};
 use url::Url;
 
 use super::wait_until;
@@ -45,11 +45,11 @@ impl TestDatabase {
             .unwrap()
     }
 
-    /// Blocks all queries of the table until the returned connection is dropped.
-    pub async fn lock_rosters_table(&self) -> PgConnection {
+    /// Blocks all queries of `table_name` until the returned connection is dropped.
+    pub async fn lock_table(&self, table_name: &'static str) -> PgConnection {
         let mut connection = self.connect().await;
         connection
-            .execute("BEGIN; LOCK TABLE rosters")
+            .execute(AssertSqlSafe(format!("BEGIN; LOCK TABLE {table_name}")))
             .await
             .unwrap();
         connection
