@@ -33,7 +33,7 @@ export function CodeInput({ value, error, onChange }) {
           </View>
         )}
       />
-      {error && <FieldError message={error} variant="label" />}{' '}
+      {error && <FieldError message={error} variant="label" />}
     </View>
   );
 }

@@ -5,7 +5,8 @@ import { TextField } from '../forms/text-field.jsx';
 import { AppText } from '../shared/app-text.jsx';
 import { Button } from '../shared/button.jsx';
 import { Icon } from '../shared/icon.jsx';
-import { Sheet, SheetBody, SheetFooter } from '../shared/sheet.jsx';
+import { Sheet } from '../shared/sheet.jsx';
+import { SheetBody, SheetFooter } from '../shared/sheet-content.jsx';
 import { Touchable } from '../shared/touchable.jsx';
 
 /** Saves on each keystroke, so closing the sheet by any means keeps the text. */

@@ -7,7 +7,7 @@ import { useSettingsStore } from '../../store/settings-store.js';
 import { openSharePreview } from '../../store/share-store.js';
 import { Button } from '../shared/button.jsx';
 import { IconButton } from '../shared/icon-button.jsx';
-import { SheetFooter } from '../shared/sheet.jsx';
+import { SheetFooter } from '../shared/sheet-content.jsx';
 
 export const CloseSheetContext = createContext(null);
 

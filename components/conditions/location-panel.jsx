@@ -3,7 +3,7 @@ import { useDevice } from '../../providers/services-provider.jsx';
 import { EmptyState } from '../feedback/empty-state.jsx';
 import { Notice } from '../feedback/notice.jsx';
 import { Button } from '../shared/button.jsx';
-import { SheetBody } from '../shared/sheet.jsx';
+import { SheetBody } from '../shared/sheet-content.jsx';
 import { ReportPanel } from './report-panel.jsx';
 
 function LocationReport({ source }) {

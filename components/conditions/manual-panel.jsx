@@ -14,7 +14,7 @@ import { TextField } from '../forms/text-field.jsx';
 import { TEMP_UNIT_OPTIONS } from '../forms/unit-options.js';
 import { AppText } from '../shared/app-text.jsx';
 import { IconButton } from '../shared/icon-button.jsx';
-import { SheetBody } from '../shared/sheet.jsx';
+import { SheetBody } from '../shared/sheet-content.jsx';
 import { ConditionsFooter } from './conditions-footer.jsx';
 import { HeatAdvice } from './heat-advice.jsx';
 import { HeatSummary } from './heat-summary.jsx';

@@ -6,7 +6,7 @@ import { joinDetails } from '../../domain/text.js';
 import { useNow } from '../../hooks/use-now.js';
 import { useConditionsStore } from '../../store/conditions-store.js';
 import { AppText } from '../shared/app-text.jsx';
-import { SheetBody } from '../shared/sheet.jsx';
+import { SheetBody } from '../shared/sheet-content.jsx';
 import { ConditionsFooter } from './conditions-footer.jsx';
 import { FailureNotice } from './failure-notice.jsx';
 import { ForecastPicker } from './forecast-picker.jsx';

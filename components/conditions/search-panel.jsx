@@ -12,7 +12,7 @@ import { Button } from '../shared/button.jsx';
 import { RowGroup } from '../shared/card.jsx';
 import { Icon } from '../shared/icon.jsx';
 import { ListRow } from '../shared/list-row.jsx';
-import { SheetBody } from '../shared/sheet.jsx';
+import { SheetBody } from '../shared/sheet-content.jsx';
 import { ReportPanel } from './report-panel.jsx';
 
 const MAX_QUERY_LENGTH = 100;

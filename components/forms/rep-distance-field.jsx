@@ -8,7 +8,8 @@ import {
   REP_DISTANCES_M,
 } from '../../domain/distances.js';
 import { Button } from '../shared/button.jsx';
-import { Sheet, SheetBody, SheetFooter } from '../shared/sheet.jsx';
+import { Sheet } from '../shared/sheet.jsx';
+import { SheetBody, SheetFooter } from '../shared/sheet-content.jsx';
 import { getTextFieldProps } from './formik-field.js';
 import { SelectField } from './select-field.jsx';
 import { TextField } from './text-field.jsx';

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { TextInput, View } from 'react-native';
 import { useTheme } from '../../providers/theme-provider.jsx';
 import { AppText, DEFAULT_MAX_FONT_SCALE } from '../shared/app-text.jsx';
@@ -30,11 +30,20 @@ export function TextField({
   action,
   hint,
   error,
+  isFirstInvalid = false,
+  completedSubmitCount = 0,
   onBlur,
   ...inputProps
 }) {
   const { scheme, colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+  const inputRef = useRef(null);
+
+  // A refused submit focuses the first invalid field, which scrolls its error into view.
+  const focusIfInvalid = useEffectEvent(() => isFirstInvalid && inputRef.current?.focus());
+  useEffect(() => {
+    if (completedSubmitCount > 0) focusIfInvalid();
+  }, [completedSubmitCount]);
 
   function handleBlur() {
     setIsFocused(false);
@@ -50,6 +59,7 @@ export function TextField({
         >
           {icon && <Icon name={icon} />}
           <TextInput
+            ref={inputRef}
             aria-label={label}
             multiline={variant === 'multiline'}
             textAlignVertical={variant === 'multiline' ? 'top' : 'center'}

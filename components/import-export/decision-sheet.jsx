@@ -7,7 +7,8 @@ import { buildAthleteOption } from '../roster/athlete-picker-sheet.jsx';
 import { AppText } from '../shared/app-text.jsx';
 import { Button } from '../shared/button.jsx';
 import { IconTile } from '../shared/icon-tile.jsx';
-import { Sheet, SheetBody, SheetFooter } from '../shared/sheet.jsx';
+import { Sheet } from '../shared/sheet.jsx';
+import { SheetBody, SheetFooter } from '../shared/sheet-content.jsx';
 
 const NEW_ATHLETE_OPTION = {
   value: NEW_ATHLETE,

@@ -58,7 +58,7 @@ export function PublishCard() {
         <AppText variant="paragraph" tone="muted">
           {message}
         </AppText>
-      )}{' '}
+      )}
       <Button
         label={hasFailed ? 'Try again' : 'Copy link'}
         icon={hasFailed ? 'refresh' : 'content-copy'}

@@ -3,7 +3,8 @@ import { usePrForm } from '../../hooks/use-pr-form.js';
 import { usePacesStore } from '../../store/paces-store.js';
 import { PrFields } from '../forms/pr-fields.jsx';
 import { Button } from '../shared/button.jsx';
-import { Sheet, SheetBody, SheetFooter } from '../shared/sheet.jsx';
+import { Sheet } from '../shared/sheet.jsx';
+import { SheetBody, SheetFooter } from '../shared/sheet-content.jsx';
 
 function PrForm({ pr, timeLabel, onSubmit }) {
   const formik = usePrForm(pr, onSubmit);

@@ -8,7 +8,8 @@ import { useDisplayContext } from '../../hooks/use-display-context.js';
 import { HeatWarning } from '../conditions/heat-warning.jsx';
 import { AppText } from '../shared/app-text.jsx';
 import { Card, RowGroup } from '../shared/card.jsx';
-import { Sheet, SheetBody } from '../shared/sheet.jsx';
+import { Sheet } from '../shared/sheet.jsx';
+import { SheetBody } from '../shared/sheet-content.jsx';
 import { PaceRow } from './pace-row.jsx';
 import { ZONE_CONTENT } from './zone-content.js';
 

@@ -11,7 +11,7 @@ export function GroupField({ formik, hint }) {
     <>
       <TextField
         label="Group"
-        placeholder="Optional, such as Varsity"
+        placeholder="Optional"
         autoCapitalize="words"
         returnKeyType="done"
         hint={hint}

@@ -7,7 +7,8 @@ import { showSuccessToast } from '../../services/toast.js';
 import { useRosterStore } from '../../store/roster-store.js';
 import { Button } from '../shared/button.jsx';
 import { ButtonRow } from '../shared/button-row.jsx';
-import { Sheet, SheetBody, SheetFooter } from '../shared/sheet.jsx';
+import { Sheet } from '../shared/sheet.jsx';
+import { SheetBody, SheetFooter } from '../shared/sheet-content.jsx';
 import { GroupField } from './group-field.jsx';
 import { deleteWithConfirmation } from './roster-actions.js';
 

@@ -1,6 +1,7 @@
 import { formatDurationTenths } from '../../domain/duration.js';
 import { Button } from '../shared/button.jsx';
-import { Sheet, SheetBody, SheetFooter } from '../shared/sheet.jsx';
+import { Sheet } from '../shared/sheet.jsx';
+import { SheetBody, SheetFooter } from '../shared/sheet-content.jsx';
 import { RepField, useRepForm } from './rep-form.jsx';
 
 function EditRepForm({ session, repIndex, onChange }) {

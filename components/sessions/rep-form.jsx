@@ -20,7 +20,7 @@ export function useRepForm({ session, initialText = '', onSubmit }) {
 }
 
 function formatReadingHint(seconds, session) {
-  if (seconds === null) return 'No colon needed: 458.2 is 4:58.2.';
+  if (seconds === null) return 'Type seconds, or 458.2 for 4:58.2.';
   const { verdict, deviation } = evaluateRep(seconds, session);
   return joinDetails(`Reads as ${formatDurationTenths(seconds)}`, verdict, deviation);
 }
@@ -36,7 +36,7 @@ export function RepField({ form, ...fieldProps }) {
 
   return (
     <TextField
-      placeholder="m:ss.t or seconds"
+      placeholder="m:ss.t"
       keyboardType="decimal-pad"
       blurOnSubmit={false}
       maxLength={12}

@@ -1,7 +1,8 @@
 import { RowGroup } from './card.jsx';
 import { IconTile } from './icon-tile.jsx';
 import { ListRow } from './list-row.jsx';
-import { Sheet, SheetBody } from './sheet.jsx';
+import { Sheet } from './sheet.jsx';
+import { SheetBody } from './sheet-content.jsx';
 
 /** A sheet of `actions`, each `{ label, icon, description?, isDestructive?, onPress }`. */
 export function ActionSheet({ title, actions, onClose }) {

@@ -1,6 +1,6 @@
 import { useIsFocused } from 'expo-router';
 import { useEffect } from 'react';
-import { Keyboard, Pressable, ScrollView, View } from 'react-native';
+import { Keyboard, Pressable, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { Portal } from 'react-native-paper';
@@ -8,7 +8,6 @@ import Animated, {
   Easing,
   FadeIn,
   FadeOut,
-  SlideInDown,
   useAnimatedStyle,
   useSharedValue,
   withTiming,
@@ -18,30 +17,33 @@ import { useBackHandler } from '../../hooks/use-back-handler.js';
 import { useOverlayRegistration } from '../../store/overlay-store.js';
 import { MOTION_DURATION_MS } from '../../theme/tokens.js';
 import { AppText } from './app-text.jsx';
-import { ButtonRow } from './button-row.jsx';
 import { IconButton } from './icon-button.jsx';
 
 const DISMISS_DRAG_DISTANCE = 80;
 const FILL_STYLE = { flex: 1 };
 const FADE_IN = FadeIn.duration(MOTION_DURATION_MS);
 const FADE_OUT = FadeOut.duration(MOTION_DURATION_MS);
-const SLIDE_IN = SlideInDown.duration(MOTION_DURATION_MS).easing(Easing.bezier(0, 0, 0.2, 1));
+const SLIDE_TIMING = { duration: MOTION_DURATION_MS, easing: Easing.out(Easing.cubic) };
 
 function SheetPanel({ title, isTall, onClose, children }) {
   const insets = useSafeAreaInsets();
-  const dragOffset = useSharedValue(0);
-  const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: dragOffset.get() }] }));
+  const offsetY = useSharedValue(useWindowDimensions().height);
+  const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offsetY.get() }] }));
   const dragGesture = Gesture.Pan()
     .runOnJS(true)
     .activeOffsetY(10)
-    .onUpdate(({ translationY }) => dragOffset.set(Math.max(0, translationY)))
+    .onUpdate(({ translationY }) => offsetY.set(Math.max(0, translationY)))
     .onEnd(({ translationY }) => {
       if (translationY > DISMISS_DRAG_DISTANCE) onClose();
-      dragOffset.set(withTiming(0));
+      offsetY.set(withTiming(0, SLIDE_TIMING));
     });
 
+  useEffect(() => {
+    offsetY.set(withTiming(0, SLIDE_TIMING));
+  }, [offsetY]);
+
   return (
-    <Animated.View style={[FILL_STYLE, dragStyle]}>
+    <Animated.View style={[FILL_STYLE, offsetStyle]}>
       <Pressable
         aria-hidden
         tabIndex={-1}
@@ -104,32 +106,11 @@ export function Sheet({ title, isTall = false, onClose, children }) {
           keyboardVerticalOffset={-insets.bottom}
           style={FILL_STYLE}
         >
-          <Animated.View entering={SLIDE_IN} style={FILL_STYLE}>
-            <SheetPanel title={title} isTall={isTall} onClose={onClose}>
-              {children}
-            </SheetPanel>
-          </Animated.View>
+          <SheetPanel title={title} isTall={isTall} onClose={onClose}>
+            {children}
+          </SheetPanel>
         </KeyboardAvoidingView>
       </Animated.View>
     </Portal>
-  );
-}
-
-export function SheetBody({ children }) {
-  return (
-    <ScrollView
-      contentContainerClassName="grow gap-3 px-4 pb-3"
-      keyboardShouldPersistTaps="handled"
-    >
-      {children}
-    </ScrollView>
-  );
-}
-
-export function SheetFooter({ children }) {
-  return (
-    <View className="border-t border-border px-4 py-2.5">
-      <ButtonRow>{children}</ButtonRow>
-    </View>
   );
 }

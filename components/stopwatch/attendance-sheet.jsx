@@ -9,7 +9,8 @@ import { Icon } from '../shared/icon.jsx';
 import { IconButton } from '../shared/icon-button.jsx';
 import { IconTile } from '../shared/icon-tile.jsx';
 import { ListRow } from '../shared/list-row.jsx';
-import { Sheet, SheetFooter } from '../shared/sheet.jsx';
+import { Sheet } from '../shared/sheet.jsx';
+import { SheetFooter } from '../shared/sheet-content.jsx';
 import { TextColumn } from '../shared/text-column.jsx';
 
 function RunnerAssignment({ runner }) {

@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { UnitControls } from '../settings/setting-controls.jsx';
 import { IconButton } from '../shared/icon-button.jsx';
-import { Sheet, SheetBody } from '../shared/sheet.jsx';
+import { Sheet } from '../shared/sheet.jsx';
+import { SheetBody } from '../shared/sheet-content.jsx';
 
 export function UnitsButton() {
   const [isOpen, setIsOpen] = useState(false);

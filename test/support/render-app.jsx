@@ -9,6 +9,15 @@ import { buildStorageEntries } from './stored-state.mjs';
 const SETTLE_STEP_COUNT = 4;
 const SETTLE_STEP_MS = 25;
 
+/** A string outside a Text element is an error on a phone, but not in the test renderer. */
+function assertNoRawText({ type, children }) {
+  for (const child of children ?? []) {
+    if (typeof child !== 'string') assertNoRawText(child);
+    else if (type !== 'Text')
+      throw new Error(`string "${child}" is a child of ${type}, expected Text`);
+  }
+}
+
 /** Runs the timers and promises that are due within `durationMs`. */
 export async function advanceTime(durationMs) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
@@ -17,6 +26,7 @@ export async function advanceTime(durationMs) {
 /** Advances 100 ms in steps, because React runs the effects of each step only at its end. */
 export async function settleUpdates() {
   for (let step = 0; step < SETTLE_STEP_COUNT; step += 1) await advanceTime(SETTLE_STEP_MS);
+  assertNoRawText({ type: 'root', children: [screen.toJSON() ?? []].flat() });
 }
 
 /**

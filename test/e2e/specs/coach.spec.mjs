@@ -18,6 +18,15 @@ test('a group filter shows only that group on the board, fastest first', async (
   await expect(page.getByRole('group', { name: 'per 400 meters' })).toHaveText([/^Eli/, /^Maya/]);
 });
 
+test('a roster of 200 scrolls to its last athlete', async ({ page }) => {
+  await openApp(page, '/roster', { roster: { athletes: buildAthletes(200) } });
+  await page.getByText('Ada Berg').hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 5000);
+    await expect(page.getByText('Quinn Walsh')).toBeInViewport({ timeout: 200 });
+  }).toPass({ intervals: [100] });
+});
+
 test('exporting, deleting everyone and importing restores the roster', async ({ page }) => {
   await openApp(page, '/roster', { roster: { athletes: TEAM } });
   const athleteRows = page.getByRole('button', { name: /, (Varsity|JV) · / });

@@ -21,6 +21,13 @@ test('a new runner gets heat-adjusted paces for a searched town', async ({ page 
   await expect(page.getByRole('button', { name: 'LT2, 6:24 to 6:36 per mile' })).toBeVisible();
 });
 
+test('on a small phone, a refused PR scrolls into view', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 548 });
+  await openApp(page);
+  await pressButton(page, 'Show my paces');
+  await expect(page.getByText('Enter a time.')).toBeInViewport();
+});
+
 test('the app contacts only its own server', async ({ page }) => {
   const origins = new Set();
   page.on('request', (request) => origins.add(new URL(request.url()).origin));
