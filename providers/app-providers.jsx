@@ -1,3 +1,4 @@
+import { PortalProvider } from '@gorhom/portal';
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -22,7 +23,9 @@ export function AppProviders({ children }) {
     <GestureHandlerRootView>
       <KeyboardProvider>
         <QueryClientProvider client={queryClient}>
-          <ThemeProvider>{children}</ThemeProvider>
+          <ThemeProvider>
+            <PortalProvider>{children}</PortalProvider>
+          </ThemeProvider>
         </QueryClientProvider>
       </KeyboardProvider>
     </GestureHandlerRootView>

@@ -4,7 +4,7 @@ import { setBackgroundColorAsync } from 'expo-system-ui';
 import { vars } from 'nativewind';
 import { createContext, useContext, useEffect } from 'react';
 import { useColorScheme, View } from 'react-native';
-import { PaperProvider } from 'react-native-paper';
+import { ThemeProvider as PaperThemeProvider } from 'react-native-paper';
 import { useSettingsStore } from '../store/settings-store.js';
 import { buildNavigationTheme, buildPaperTheme } from '../theme/library-themes.js';
 import { PALETTES } from '../theme/tokens.js';
@@ -24,6 +24,7 @@ function buildTheme(scheme) {
 const THEMES = { light: buildTheme('light'), dark: buildTheme('dark') };
 const ThemeContext = createContext(null);
 
+/** Uses Paper's theme provider alone, because PaperProvider would bundle a whole icon font. */
 export function ThemeProvider({ children }) {
   const preference = useSettingsStore((state) => state.theme);
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
@@ -38,7 +39,7 @@ export function ThemeProvider({ children }) {
       <StatusBar style={theme.scheme === 'dark' ? 'light' : 'dark'} />
       <View className="flex-1 overflow-hidden" style={theme.variableStyle}>
         <NavigationThemeProvider value={theme.navigationTheme}>
-          <PaperProvider theme={theme.paperTheme}>{children}</PaperProvider>
+          <PaperThemeProvider theme={theme.paperTheme}>{children}</PaperThemeProvider>
         </NavigationThemeProvider>
       </View>
     </ThemeContext>

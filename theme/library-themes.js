@@ -1,15 +1,14 @@
-import { configureFonts, MD3DarkTheme, MD3LightTheme } from 'react-native-paper';
+import { DefaultTheme } from 'react-native-paper';
 import { FONT_FAMILIES, PALETTES } from './tokens.js';
 
 export function buildPaperTheme(scheme) {
   const colors = PALETTES[scheme];
-  const baseTheme = scheme === 'dark' ? MD3DarkTheme : MD3LightTheme;
-  const elevationLevels = Object.keys(baseTheme.colors.elevation);
+  const elevationLevels = Object.keys(DefaultTheme.colors.elevation);
   return {
-    ...baseTheme,
-    fonts: configureFonts({ config: { fontFamily: FONT_FAMILIES.body, fontWeight: 'normal' } }),
+    ...DefaultTheme,
+    dark: scheme === 'dark',
     colors: {
-      ...baseTheme.colors,
+      ...DefaultTheme.colors,
       primary: colors.accent,
       onPrimary: colors.card,
       primaryContainer: colors.tint,

@@ -1,11 +1,12 @@
 import { useEffect } from 'react';
 import { Keyboard, ScrollView, useWindowDimensions } from 'react-native';
-import { Modal, Portal } from 'react-native-paper';
+import { Modal } from 'react-native-paper';
 import { resolveConfirmation, useConfirmationStore } from '../../store/confirmation-store.js';
 import { useOverlayRegistration } from '../../store/overlay-store.js';
 import { AppText } from '../shared/app-text.jsx';
 import { Button } from '../shared/button.jsx';
 import { ButtonRow } from '../shared/button-row.jsx';
+import { Overlay } from '../shared/overlay.jsx';
 
 const MAX_WIDTH = 400;
 
@@ -25,7 +26,7 @@ function OpenDialog({ title, message, confirmLabel, cancelLabel = 'Cancel', isDe
   }, []);
 
   return (
-    <Portal>
+    <Overlay>
       <Modal
         visible
         overlayAccessibilityLabel="Dismiss"
@@ -58,7 +59,7 @@ function OpenDialog({ title, message, confirmLabel, cancelLabel = 'Cancel', isDe
           </ButtonRow>
         </ScrollView>
       </Modal>
-    </Portal>
+    </Overlay>
   );
 }
 

@@ -1,9 +1,9 @@
 import { View } from 'react-native';
-import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import { AppText } from '../shared/app-text.jsx';
 import { Icon } from '../shared/icon.jsx';
+import { Overlay } from '../shared/overlay.jsx';
 
 function ToastCard({ icon, tone, message }) {
   return (
@@ -28,8 +28,8 @@ const TOAST_CONFIG = {
 export function ToastHost() {
   const insets = useSafeAreaInsets();
   return (
-    <Portal>
+    <Overlay>
       <Toast config={TOAST_CONFIG} topOffset={insets.top + 4} />
-    </Portal>
+    </Overlay>
   );
 }

@@ -3,7 +3,6 @@ import { useEffect } from 'react';
 import { Keyboard, Pressable, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import { Portal } from 'react-native-paper';
 import Animated, {
   Easing,
   FadeIn,
@@ -18,6 +17,7 @@ import { useOverlayRegistration } from '../../store/overlay-store.js';
 import { MOTION_DURATION_MS } from '../../theme/tokens.js';
 import { AppText } from './app-text.jsx';
 import { IconButton } from './icon-button.jsx';
+import { Overlay } from './overlay.jsx';
 
 const DISMISS_DRAG_DISTANCE = 80;
 const FILL_STYLE = { flex: 1 };
@@ -90,7 +90,7 @@ export function Sheet({ title, isTall = false, onClose, children }) {
   }, []);
 
   return (
-    <Portal>
+    <Overlay>
       <Animated.View
         role="dialog"
         aria-modal
@@ -111,6 +111,6 @@ export function Sheet({ title, isTall = false, onClose, children }) {
           </SheetPanel>
         </KeyboardAvoidingView>
       </Animated.View>
-    </Portal>
+    </Overlay>
   );
 }

@@ -1,6 +1,6 @@
+import { PortalProvider } from '@gorhom/portal';
 import { useLocalSearchParams } from 'expo-router';
 import { useMemo } from 'react';
-import { Portal } from 'react-native-paper';
 import { usePublishedRoster } from '../../hooks/use-published-roster.js';
 import { ServicesProvider, useApi, useDevice } from '../../providers/services-provider.jsx';
 import { getRosterPath } from '../../services/rosters.js';
@@ -66,9 +66,9 @@ export function WebRosterScreen() {
   const device = useMemo(() => ({ location, TimePicker: BrowserTimePicker }), [location]);
   return (
     <ServicesProvider apiUrl={apiUrl} device={device}>
-      <Portal.Host>
+      <PortalProvider>
         <PublishedRoster />
-      </Portal.Host>
+      </PortalProvider>
     </ServicesProvider>
   );
 }
