@@ -2,7 +2,7 @@ import { useFormik } from 'formik';
 import { athleteSchema } from '../domain/athlete.js';
 import { parsePr } from '../domain/pr.js';
 import { normalizeLine } from '../domain/text.js';
-import { validatePrValues } from './use-pr-form.js';
+import { DEFAULT_PR_DISTANCE, validatePrValues } from './use-pr-form.js';
 
 const TEXT_FIELDS_SCHEMA = athleteSchema.pick(['name', 'group']);
 
@@ -12,7 +12,7 @@ export function useAthleteForm(initialValues, onSubmit) {
     initialValues: {
       name: initialValues.name ?? '',
       group: initialValues.group ?? '',
-      prDistance: initialValues.prDistance ?? '5000m',
+      prDistance: initialValues.prDistance ?? DEFAULT_PR_DISTANCE,
       prTime: initialValues.prTime ?? '',
     },
     validationSchema: TEXT_FIELDS_SCHEMA,

@@ -2,9 +2,14 @@ import { useFormik } from 'formik';
 import { formatDuration } from '../domain/duration.js';
 import { parsePr } from '../domain/pr.js';
 
+export const DEFAULT_PR_DISTANCE = '5000m';
+
 /** The initial formik values of PrFields. `pr` may be null. */
 export function buildPrValues(pr) {
-  return { prDistance: pr?.prDistance ?? '5000m', prTime: pr ? formatDuration(pr.prSeconds) : '' };
+  return {
+    prDistance: pr?.prDistance ?? DEFAULT_PR_DISTANCE,
+    prTime: pr ? formatDuration(pr.prSeconds) : '',
+  };
 }
 
 export function validatePrValues({ prDistance, prTime }) {
