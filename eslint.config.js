@@ -27,6 +27,7 @@ module.exports = defineConfig([
   prettierConfig,
   {
     rules: {
+      curly: ['error', 'multi-line'],
       'import/no-restricted-paths': ['error', { zones: layerZones }],
       'no-restricted-globals': ['error', '__DEV__'],
       'no-shadow': 'error',

@@ -57,8 +57,9 @@ function assertUniqueIds(athletes) {
 
 /** Returns the athletes of the parsed JSON `file`, or throws an ImportError. */
 export function readRosterFile(file) {
-  if (typeof file?.version !== 'number')
+  if (typeof file?.version !== 'number') {
     throw new ImportError('This isn’t a Dewsplit roster file: it has no version number.');
+  }
   if (file.version !== ROSTER_FILE_VERSION) {
     throw new ImportError(
       `The file’s version is ${file.version}, and this Dewsplit reads version ${ROSTER_FILE_VERSION}. Check for an app update.`,

@@ -32,10 +32,11 @@ function assignColumns(rows, initialColumns) {
 
 function buildHeaderQuestion(rows) {
   const { line, cells } = rows.find(isDataRow) ?? rows.at(-1);
-  if (cells.length === 1)
+  if (cells.length === 1) {
     throw new ImportError(
       'There is only one column. Dewsplit needs a column of names and a column of times.',
     );
+  }
   return buildFailure({
     line,
     code: 'no_header',

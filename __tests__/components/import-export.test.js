@@ -52,8 +52,9 @@ describe('roster file', () => {
     await pressButton('Import and export');
     await pressButton(/^Roster file/);
     await pressButton('Back');
-    for (const name of ['Select athletes', 'Select all 8', 'Delete', 'Delete'])
+    for (const name of ['Select athletes', 'Select all 8', 'Delete', 'Delete']) {
       await pressButton(name);
+    }
     expect(await readAthletes()).toEqual([]);
 
     device.files.pickFile.mockResolvedValue((await readSharedFile(device)).uri);

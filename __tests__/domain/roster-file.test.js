@@ -104,8 +104,9 @@ describe('merging', () => {
       const newestFirst = [...local, ...incoming].sort((first, second) =>
         second.updatedAt.localeCompare(first.updatedAt),
       );
-      for (const athlete of mergeRosters(local, incoming))
+      for (const athlete of mergeRosters(local, incoming)) {
         expect(athlete).toBe(newestFirst.find(({ id }) => id === athlete.id));
+      }
     });
   });
 

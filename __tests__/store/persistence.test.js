@@ -34,8 +34,9 @@ test('a corrupt record whose quarantine failed is not overwritten', async () => 
 });
 
 test('every record of format version 1 opens intact', async () => {
-  for (const [key, record] of Object.entries(VERSION_1_RECORDS))
+  for (const [key, record] of Object.entries(VERSION_1_RECORDS)) {
     await AsyncStorage.setItem(key, JSON.stringify(record));
+  }
   await hydrateStores();
 
   expect((await listSessions()).sessions).toHaveLength(1);

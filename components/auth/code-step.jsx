@@ -18,8 +18,9 @@ import { getSignInMessage } from './sign-in-messages.js';
 
 function ResendButton({ resendTimeMs, ...buttonProps }) {
   const remainingSeconds = Math.ceil((resendTimeMs - useNow(1000)) / 1000);
-  if (remainingSeconds <= 0)
+  if (remainingSeconds <= 0) {
     return <Button label="Send a new code" size="small" variant="accent" {...buttonProps} />;
+  }
   return (
     <AppText variant="control" tone="muted" className="py-[13px] text-center tabular-nums">
       Resend in {formatDuration(remainingSeconds)}

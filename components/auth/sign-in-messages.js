@@ -18,8 +18,9 @@ function formatWait(seconds) {
 /** Words a failed sign-in request for the user. */
 export function getSignInMessage({ code, remainingTries, retryAfterSeconds }) {
   if (remainingTries === 0) return MESSAGES.no_tries_left;
-  if (code === 'wrong_code')
+  if (code === 'wrong_code') {
     return `That code isn’t right. ${remainingTries} ${remainingTries === 1 ? 'try' : 'tries'} left.`;
+  }
   if (retryAfterSeconds) return `Too many attempts. Try again in ${formatWait(retryAfterSeconds)}.`;
   return MESSAGES[code] ?? 'Can’t reach sign-in, try again';
 }

@@ -24,7 +24,7 @@ export function TimeWorkoutButton({ disabled }) {
   const conditions = useConditionsStore((state) => state.conditions);
   const [isAskingDistance, setIsAskingDistance] = useState(false);
 
-  if (isInProgress)
+  if (isInProgress) {
     return (
       <Button
         label="Resume timing"
@@ -33,6 +33,7 @@ export function TimeWorkoutButton({ disabled }) {
         onPress={openStopwatch}
       />
     );
+  }
 
   function timeWorkout(repDistanceM) {
     updateBoard({ repDistanceM });

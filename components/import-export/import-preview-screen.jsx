@@ -23,8 +23,9 @@ function FileImport({ athletes }) {
 function SourceImport({ source, sequenceNumber }) {
   const { data: content, error, refetch } = useImportContent(source, sequenceNumber);
 
-  if (content?.athletes?.length === 0)
+  if (content?.athletes?.length === 0) {
     return <ImportRejection message="There are no athletes in it." />;
+  }
   if (content?.athletes) return <FileImport athletes={content.athletes} />;
   if (content) return <TableImport text={content.tableText} />;
   if (error && !source.slug) {

@@ -17,7 +17,7 @@ const LINK_FAILURES = {
 
 /** Explains why a roster link could not be loaded. */
 export function LinkFailure({ error, onRetry }) {
-  if (error instanceof ImportError)
+  if (error instanceof ImportError) {
     return (
       <EmptyState
         icon="file-alert-outline"
@@ -26,8 +26,10 @@ export function LinkFailure({ error, onRetry }) {
         message={error.message}
       />
     );
-  if (error.code in LINK_FAILURES)
+  }
+  if (error.code in LINK_FAILURES) {
     return <EmptyState tone="muted" {...LINK_FAILURES[error.code]} />;
+  }
   return (
     <EmptyState
       icon="cloud-off-outline"

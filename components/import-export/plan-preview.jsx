@@ -52,8 +52,9 @@ function getBlockingMessage(plan, counts) {
     return `Adding ${counts.added} would make ${plan.athletes.length} athletes, and a roster holds up to ${MAX_ATHLETE_COUNT}.`;
   }
   if (counts.choice > 0) return 'Two athletes share a name. Choose who each marked row is.';
-  if (counts.added + counts.updated + counts.unchanged === 0)
+  if (counts.added + counts.updated + counts.unchanged === 0) {
     return 'No row can be used yet. Fix at least one.';
+  }
   return null;
 }
 

@@ -26,10 +26,12 @@ async function obtainPublishConsent() {
 }
 
 function getMessage({ error, data: link }, isSignedIn) {
-  if (!isSignedIn)
+  if (!isSignedIn) {
     return 'Sign in to give assistants a link to the roster and its paces. They need no app or account.';
-  if (error?.code === 'link_limit_reached')
+  }
+  if (error?.code === 'link_limit_reached') {
     return 'You have the most links an account can hold. Revoke one in Profile.';
+  }
   if (error) return 'Couldn’t publish the roster, so nothing was copied.';
   if (link) return `Published at ${link.url}. Update or revoke it in Profile.`;
   return 'Assistants see the roster and its paces in a browser. They need no app or account.';

@@ -77,13 +77,14 @@ export function TableImport({ text }) {
   const distanceErrors = listErrors('no_distance');
 
   if (tableError) return <ImportRejection message={tableError.message} />;
-  if (headerError)
+  if (headerError) {
     return (
       <ColumnsQuestion
         sampleCells={headerError.sampleCells}
         onAnswer={(columnRoles) => setAnswers({ columnRoles })}
       />
     );
+  }
   if (distanceErrors.length > 0 && table.athletes.length === 0) {
     return (
       <DistanceQuestion

@@ -28,8 +28,9 @@ function AccountDetails() {
       </>
     );
   }
-  if (!profileQuery.isError && !linksQuery.isError)
+  if (!profileQuery.isError && !linksQuery.isError) {
     return <SkeletonRows label="Loading your profile" rowCount={5} />;
+  }
   return (
     <EmptyState
       icon="cloud-off-outline"

@@ -31,8 +31,9 @@ export function EndWorkoutButton({ workout, runners }) {
     clearWorkout();
   }
 
-  if (sessions.length === 0)
+  if (sessions.length === 0) {
     return <Button label="End workout" variant="secondary" onPress={discardWorkout} />;
+  }
 
   const actions = [
     {

@@ -23,8 +23,9 @@ function readResult(cells, timeColumn, columns, defaultDistance) {
   const [, annotation = ''] = prTime.split(/[()]/);
   const event = findEventText(annotation) ?? timeColumn.event ?? cells[columns.distance];
   const prDistance = event ? parseDistanceCell(event) : defaultDistance;
-  if (prDistance)
+  if (prDistance) {
     return { prDistance, prTime, ...parseTimeCell(prTime, prDistance, timeColumn.isInSeconds) };
+  }
   return event
     ? { message: `${quoteText(event)} isn’t one of Dewsplit’s ten race distances.` }
     : {
@@ -52,10 +53,12 @@ function readBestResult(cells, columns, defaultDistance) {
 
 function getTextProblem(name, group) {
   if (name === '') return 'The row has no name.';
-  if (`${name}${group}`.includes(REPLACEMENT_CHARACTER))
+  if (`${name}${group}`.includes(REPLACEMENT_CHARACTER)) {
     return 'Some letters are garbled. Save the file as “CSV UTF-8”.';
-  if ([name, group].some((text) => SPREADSHEET_ERROR_PATTERN.test(text)))
+  }
+  if ([name, group].some((text) => SPREADSHEET_ERROR_PATTERN.test(text))) {
     return 'A cell holds a spreadsheet error.';
+  }
   if (!nameSchema.isValidSync(name)) return `The name is over ${MAX_NAME_LENGTH} characters.`;
   if (!groupSchema.isValidSync(group)) return `The group is over ${MAX_GROUP_LENGTH} characters.`;
   return null;

@@ -61,8 +61,9 @@ export function splitRows(text) {
   const rows = [];
   let line = 1;
   for (const [index, record] of records.entries()) {
-    if (index === errors[0]?.row)
+    if (index === errors[0]?.row) {
       throw new ImportError(`Line ${line} has a stray or unclosed quotation mark.`);
+    }
     const content = record.join('');
     if (content.trim() !== '') rows.push({ line, record });
     line += content.split('\n').length;

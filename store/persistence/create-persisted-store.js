@@ -23,8 +23,9 @@ export function createPersistedStore(record, createState) {
   }
 
   function saveIfChanged(state, previousState) {
-    if (Object.keys(record.fields).some((field) => state[field] !== previousState[field]))
+    if (Object.keys(record.fields).some((field) => state[field] !== previousState[field])) {
       saveState();
+    }
   }
 
   useStore.hydrateStore = async () => {

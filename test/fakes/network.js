@@ -36,8 +36,9 @@ export function installFakeNetwork({ routes, isOffline = false }) {
       headers: config.headers,
       body: config.data && JSON.parse(config.data),
     });
-    if (network.isOffline || !network.routes[route])
+    if (network.isOffline || !network.routes[route]) {
       throw new AxiosError('unreachable', AxiosError.ERR_NETWORK);
+    }
 
     const reply = await network.routes[route](config);
     return reply instanceof ArrayBuffer

@@ -13,8 +13,9 @@ const SETTLE_STEP_MS = 25;
 function assertNoRawText({ type, children }) {
   for (const child of children ?? []) {
     if (typeof child !== 'string') assertNoRawText(child);
-    else if (type !== 'Text')
+    else if (type !== 'Text') {
       throw new Error(`string "${child}" is a child of ${type}, expected Text`);
+    }
   }
 }
 

@@ -35,8 +35,9 @@ test('exporting, deleting everyone and importing restores the roster', async ({ 
 
   await pressButton(page, 'Import and export');
   const file = await captureSharedFile(page, /^Roster file/);
-  for (const name of ['Back', 'Select athletes', 'Select all 8', 'Delete'])
+  for (const name of ['Back', 'Select athletes', 'Select all 8', 'Delete']) {
     await pressButton(page, name);
+  }
   await pressButton(page.getByRole('alertdialog'), 'Delete');
   await expect(page.getByText('No athletes yet')).toBeVisible();
 
